@@ -1,0 +1,5 @@
+import type { PickedFile, PickerResult } from './PickerResult';
+
+export interface ImagePicker {
+  pickImages(maxCount: number): Promise<PickerResult<PickedFile[]>>;
+}
