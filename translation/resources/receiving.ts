@@ -1,0 +1,32 @@
+export const receiving = {
+  title: 'Receive items',
+  deliveryDate: 'Delivery date',
+  question: 'What arrived?',
+  everything: 'Everything',
+  submit: 'Save delivery',
+  saved: 'Delivery saved',
+  lineProgress: '{{received}} of {{ordered}}',
+  outstanding: '{{quantity}} to come',
+  extra: '{{quantity}} extra',
+  progress_one: '{{receivedCount}} of 1 item received',
+  progress_other: '{{receivedCount}} of {{count}} items received',
+  completion: {
+    title: 'Everything has arrived',
+    message: 'Mark {{number}} as completed on {{date}}?',
+    confirm: 'Mark completed',
+  },
+  history: {
+    title_one: 'Delivery of 1 item',
+    title_other: 'Delivery of {{count}} items',
+    name: 'Delivery of {{date}}',
+    delete: 'Delete delivery of {{date}}',
+    deleteMessage: 'Its quantities will count as not received. The status stays as it is.',
+  },
+  reminder: {
+    action: 'Remind vendor',
+    failed: 'Could not send the reminder',
+    subject: 'Reminder: Purchase Order {{number}}',
+    body: 'We are still waiting for these items from purchase order {{number}}:',
+    request: 'Please let us know when they will arrive.',
+  },
+};
