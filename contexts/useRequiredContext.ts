@@ -1,0 +1,9 @@
+import { type Context, use } from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`Context has no value: contextName=${contextName}`);
+  }
+  return value;
+}
