@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldError } from '@/components/ui/FieldError';
+import { ListGroupCell } from '@/components/ui/ListGroupCell';
+import { Section } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/TextButton';
+import { useDraftField } from '@/store/storeHooks';
+
+import { useDraftError } from './draftHooks';
+
+export function ItemsHeader(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section
+      title={t('lineItems.title')}
+      action={<TextButton label={t('lineItems.several.title')} onPress={() => router.navigate('/add-items')} />}
+    />
+  );
+}
+
+export function ItemsFooter(): ReactElement {
+  const { t } = useTranslation();
+  const isEmpty = useDraftField('lineItems').length === 0;
+  const errorCode = useDraftError('lineItems');
+
+  return (
+    <>
+      <ListGroupCell isFirst={isEmpty} isLast>
+        <TextButton
+          label={t('lineItems.add')}
+          icon="plus"
+          onPress={() => router.navigate('/line-item')}
+          className="bg-surfaceVariant py-3.5"
+        />
+      </ListGroupCell>
+      <FieldError errorCode={errorCode} />
+    </>
+  );
+}
