@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReorderList } from '@/components/line-items/ReorderList';
+import { DraftGate } from '@/components/order-editor/DraftGate';
+import { StackScreen } from '@/components/ui/StackScreen';
+
+export default function AddItemsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <DraftGate>
+      <StackScreen title={t('lineItems.several.title')} isModal>
+        <ReorderList />
+      </StackScreen>
+    </DraftGate>
+  );
+}
