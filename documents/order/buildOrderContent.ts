@@ -64,10 +64,9 @@ export function buildOrderContent({
 }
 
 export function buildSender({ name, address, phone, email, taxId }: Business, labels: DocumentLabels): Party {
-  const contactLine = [phone, email].filter(Boolean).join(' · ');
   const taxIdLine = taxId && `${labels.taxId} ${taxId}`;
 
-  return { label: labels.sender, name, detailLines: [address, contactLine, taxIdLine].filter(Boolean) };
+  return { label: labels.sender, name, detailLines: [address, phone, email, taxIdLine].filter(Boolean) };
 }
 
 function buildAddressee(label: string, contact: ContactSnapshot, labels: DocumentLabels): Party {

@@ -4,7 +4,9 @@ import { ActionSheetIOS } from 'react-native';
 
 import { DependenciesContext } from '@/contexts/DependenciesContext';
 import { DeviceComponentsContext } from '@/contexts/DeviceComponentsContext';
+import type { PurchaseOrder } from '@/domain/order';
 
+import { buildOrder } from '../builders';
 import type { FakeDependencies } from '../fakes/createFakeDependencies';
 import { fakeDeviceComponents } from '../fakes/fakeDeviceComponents';
 import { type Seed, seedDependencies } from '../seedDependencies';
@@ -23,6 +25,18 @@ export async function startApp(
 ): Promise<FakeDependencies> {
   const dependencies = await seedDependencies(seed, overrides);
   await renderApp(dependencies, initialUrl);
+  return dependencies;
+}
+
+/** Starts on the detail of the order `order-1`, which is added to `seed`. */
+export function startOrderDetail(orderFields: Partial<PurchaseOrder> = {}, seed: Seed = {}): Promise<FakeDependencies> {
+  const order = buildOrder({ id: 'order-1', ...orderFields });
+  return startApp(`/orders/${order.id}`, { ...seed, orders: [...(seed.orders ?? []), order] });
+}
+
+export async function startEditor(orderFields?: Partial<PurchaseOrder>, seed?: Seed): Promise<FakeDependencies> {
+  const dependencies = await startOrderDetail(orderFields, seed);
+  await pressButtons('Edit');
   return dependencies;
 }
 
