@@ -5,7 +5,7 @@ import { loadReport, type ReportRequest } from '@/services/reports/loadReport';
 
 import { api, readDatabase } from './api';
 
-export const { useGetReportQuery, useGetVendorFiguresQuery } = api.injectEndpoints({
+export const reportApi = api.injectEndpoints({
   endpoints: (build) => ({
     getReport: build.query<Report, ReportRequest>({
       queryFn: readDatabase(loadReport),
@@ -17,3 +17,5 @@ export const { useGetReportQuery, useGetVendorFiguresQuery } = api.injectEndpoin
     }),
   }),
 });
+
+export const { useGetReportQuery, useGetVendorFiguresQuery } = reportApi;

@@ -74,7 +74,6 @@ function getTextStyle({ x, width, height, style, alignment, isRightToLeft }: Tex
     color: style.color,
     fontFamily: DOCUMENT_FONT_FAMILIES[style.fontWeight],
     fontSize: style.fontSize,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
     includeFontPadding: false,
     letterSpacing: style.letterSpacing,
     lineHeight: height,

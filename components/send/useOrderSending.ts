@@ -7,10 +7,12 @@ import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import type { SharedFile } from '@/device/ShareSheet';
 import type { Page } from '@/documents/page';
+import type { PurchaseOrder } from '@/domain/order';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 import { exportOrderPdf } from '@/services/documents/exportOrderPdf';
 import { moveToExports } from '@/services/files/exportFiles';
 import type { OrderRecord } from '@/services/orders/findOrderRecord';
+import { getOrder } from '@/services/orders/getOrder';
 import { buildOrderMessage } from '@/services/orders/vendorMessages';
 
 import { useSentTracking } from './useSentTracking';
@@ -32,9 +34,11 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
   const requestConfirmation = useConfirmation();
   const { recordMailResult, recordShareResult } = useSentTracking(order, onSent);
   const { capturePage, offscreenView } = usePageCapture();
-  const { mailComposer, shareSheet } = dependencies;
+  const { database, mailComposer, shareSheet } = dependencies;
 
-  const createPdf = (): Promise<SharedFile> => exportOrderPdf(dependencies, order, profile);
+  // The screen may not yet show a change that was saved a moment ago, so each export reads the stored order.
+  const readOrder = (): Promise<PurchaseOrder> => database.read((repositories) => getOrder(repositories, order.id));
+  const createPdf = async (): Promise<SharedFile> => exportOrderPdf(dependencies, await readOrder(), profile);
 
   async function shareWithVendor(file: SharedFile): Promise<void> {
     await shareSheet.shareFile(file);
@@ -60,7 +64,11 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
     }
 
     const { uri } = await createPdf();
-    const message = { ...buildOrderMessage(order, profile.business), recipient: vendorEmail, attachmentUris: [uri] };
+    const message = {
+      ...buildOrderMessage(await readOrder(), profile.business),
+      recipient: vendorEmail,
+      attachmentUris: [uri],
+    };
     await recordMailResult(await mailComposer.composeMessage(message));
   });
 

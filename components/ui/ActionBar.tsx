@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -17,14 +16,12 @@ interface ActionBarProps {
 /** The bar at the bottom of a screen. It stays above the keyboard. */
 export function ActionBar({ summary, children }: ActionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // A save finishes faster than a double tap, so the second tap would land on the closing screen.
-  const pointerEvents = useIsFocused() ? 'auto' : 'none';
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View
         className="gap-2 border-t border-divider bg-surface px-5"
-        style={{ pointerEvents, paddingTop: VERTICAL_PADDING, paddingBottom: insets.bottom + VERTICAL_PADDING }}
+        style={{ paddingTop: VERTICAL_PADDING, paddingBottom: insets.bottom + VERTICAL_PADDING }}
       >
         {summary}
         <View className="flex-row flex-wrap gap-3">{children}</View>

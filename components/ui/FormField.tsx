@@ -24,8 +24,8 @@ export function FormField<Input extends FieldValues, Output>({
   ...ownProps
 }: FormFieldProps<Input, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange, onBlur } = field;
-  const fieldProps = { ...ownProps, ref, value, onBlur, onChangeText: onChange, errorCode: fieldState.error?.message };
+  const { ref, value, onChange } = field;
+  const fieldProps = { ...ownProps, ref, value, onChangeText: onChange, errorCode: fieldState.error?.message };
 
   return decimalSep ? <DecimalField {...fieldProps} decimalSep={decimalSep} /> : <TextField {...fieldProps} />;
 }

@@ -6,11 +6,10 @@ import { AppText } from './AppText';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { FieldFrame } from './FieldFrame';
 
-export interface TextFieldProps extends Omit<BaseTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<BaseTextInputProps, 'style' | 'onFocusChange'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  onBlur?: () => void;
   errorCode?: string;
   prefix?: string;
   trailing?: ReactNode;
@@ -23,14 +22,9 @@ const NEXT_FIELD_PROPS = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 } as const;
 
-export function TextField({ label, errorCode, prefix, trailing, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ label, errorCode, prefix, trailing, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const movesToNextField = !inputProps.multiline && !inputProps.returnKeyType;
-
-  function handleBlur(): void {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <FieldFrame label={label} errorCode={errorCode} isFocused={isFocused}>
@@ -43,8 +37,7 @@ export function TextField({ label, errorCode, prefix, trailing, onBlur, ...input
         aria-label={label}
         {...inputProps}
         {...(movesToNextField && NEXT_FIELD_PROPS)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onFocusChange={setIsFocused}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
       />
       {trailing}
