@@ -11,22 +11,24 @@ import { TEMPLATE_IDS, type TemplateId } from '@/domain/settings';
 
 import { PageView } from './PageView';
 
+/** More rows than the top square of any template shows. */
+const THUMBNAIL_ROW_COUNT = 30;
+
 interface TemplateCarouselProps {
-  content: OrderContent;
+  /** Null draws blank thumbnails. */
+  content: OrderContent | null;
   thumbnailSize: number;
   selectedId: TemplateId;
   onSelect: (templateId: TemplateId) => void;
 }
 
-/** Shows the top of the first page of `content` in each template. */
-export const TemplateCarousel = memo(function TemplateCarousel({
+export function TemplateCarousel({
   content,
   thumbnailSize,
   selectedId,
   onSelect,
 }: TemplateCarouselProps): ReactElement {
   const { t } = useTranslation();
-  const { settings } = useActiveBusiness();
 
   return (
     <ScrollView
@@ -36,7 +38,6 @@ export const TemplateCarousel = memo(function TemplateCarousel({
       contentContainerClassName="grow justify-between gap-1.5"
     >
       {TEMPLATE_IDS.map((templateId) => {
-        const [firstPage] = layoutOrderPages(content, templateId, settings);
         const name = t(`documents.templates.${templateId}.name`);
         const isSelected = templateId === selectedId;
 
@@ -51,9 +52,14 @@ export const TemplateCarousel = memo(function TemplateCarousel({
           >
             <View
               aria-hidden
-              className={clsx('overflow-hidden rounded-xl border-2', isSelected ? 'border-emphasis' : 'border-divider')}
+              className={clsx(
+                'overflow-hidden rounded-xl border-2 bg-paper',
+                isSelected ? 'border-emphasis' : 'border-divider',
+              )}
             >
-              {firstPage && <PageView page={{ ...firstPage, height: firstPage.width }} width={thumbnailSize} />}
+              <View style={{ width: thumbnailSize, height: thumbnailSize }}>
+                {content && <TemplateThumbnail content={content} templateId={templateId} size={thumbnailSize} />}
+              </View>
             </View>
             <AppText variant="caption" weight="semibold" color={isSelected ? 'foreground' : 'foregroundMuted'}>
               {name}
@@ -63,4 +69,23 @@ export const TemplateCarousel = memo(function TemplateCarousel({
       })}
     </ScrollView>
   );
+}
+
+interface TemplateThumbnailProps {
+  content: OrderContent;
+  templateId: TemplateId;
+  size: number;
+}
+
+/** The top square of the first page. */
+const TemplateThumbnail = memo(function TemplateThumbnail({
+  content,
+  templateId,
+  size,
+}: TemplateThumbnailProps): ReactElement | null {
+  const { settings } = useActiveBusiness();
+  const itemTable = { ...content.itemTable, rows: content.itemTable.rows.slice(0, THUMBNAIL_ROW_COUNT) };
+  const [firstPage] = layoutOrderPages({ ...content, itemTable }, templateId, settings);
+
+  return firstPage ? <PageView page={{ ...firstPage, height: firstPage.width }} width={size} /> : null;
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { PageCarousel } from '@/components/document/PageCarousel';
-import { useOrderDocument } from '@/components/document/useOrderDocument';
+import { useOrderPages } from '@/components/document/documentHooks';
 import { useOrderActions } from '@/components/orders/useOrderActions';
 import { ReceivingSection } from '@/components/receiving/ReceivingSection';
 import { SendSheet } from '@/components/send/SendSheet';
@@ -30,7 +30,7 @@ export function OrderDetail({ record }: OrderRecordProps): ReactElement {
   const { sheet } = useLocalSearchParams<{ sheet?: 'send' }>();
   const closeSendSheet = (): void => router.setParams({ sheet: undefined });
 
-  const { pages } = useOrderDocument(order);
+  const pages = useOrderPages(order);
   const sending = useOrderSending(record, pages, closeSendSheet);
   const { requestDeletion } = useOrderActions();
 

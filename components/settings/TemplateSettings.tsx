@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TemplateCarousel } from '@/components/document/TemplateCarousel';
-import { useOrderDocument } from '@/components/document/useOrderDocument';
+import { useOrderContent } from '@/components/document/documentHooks';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
@@ -26,7 +26,7 @@ export function TemplateSettings(): ReactElement {
   const { width, onLayout } = useMeasuredSize();
 
   const specimenOrder = useMemo(() => createSpecimenOrder(profile, DOCUMENT_LABELS, today), [profile, today]);
-  const { content } = useOrderDocument(specimenOrder);
+  const content = useOrderContent(specimenOrder);
 
   return (
     <Section title={t('settings.defaultTemplate')}>

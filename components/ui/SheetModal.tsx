@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 export const COMPACT_SHEET_HEIGHT = 270;
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 8;
 
 const SIZE_PROPS = {
   /** As tall as its content. */

@@ -10,6 +10,9 @@ import { closeScreen } from './closeScreen';
 import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
 
+/** A longer title, such as a long order number, is set smaller and may take two lines. */
+const MAX_SHORT_TITLE_LENGTH = 20;
+
 export interface AppBarAction {
   icon: IconName;
   label: string;
@@ -38,9 +41,9 @@ export function StackScreen({ title, isModal = false, action, children }: StackS
       />
       <AppText
         role="heading"
-        variant="heading"
+        variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'sectionTitle' : 'heading'}
         color="onAppBar"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="flex-1 text-center"
       >

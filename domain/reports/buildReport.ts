@@ -2,7 +2,7 @@ import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 
 import type { DateRange } from '../dates';
-import { Decimal, type DecimalString, sumDecimals } from '../decimal';
+import { type DecimalString, sumDecimals } from '../decimal';
 import { calculateVendorFigures, groupSpendByCurrency, sumTotals } from './calculateVendorFigures';
 import { getMonth, listMonths } from './dateRanges';
 import type { CurrencyReport, ItemGroup, MonthSpend, Report, ReportOrder, VendorSpend } from './report';
@@ -72,10 +72,10 @@ function rankItems(groups: ItemGroup[]): CurrencyReport['topItems'] {
   };
 }
 
-/** Entries with equal values keep their order. */
+/** Compares floats, which is faster and differs only beyond 15 digits. Entries with equal values keep their order. */
 function sortDescending<Entry>(entries: Entry[], getValue: (entry: Entry) => DecimalString): Entry[] {
   return entries
-    .map((entry) => ({ entry, value: new Decimal(getValue(entry)) }))
-    .sort((first, second) => second.value.comparedTo(first.value))
+    .map((entry) => ({ entry, value: Number(getValue(entry)) }))
+    .sort((first, second) => second.value - first.value)
     .map(({ entry }) => entry);
 }

@@ -12,7 +12,14 @@ captureScenes([
   { name: 'detail', path: '/orders/order-1', height: 1400 },
   { name: 'detail-partly-received', path: '/orders/order-2', height: 1800 },
   { name: 'detail-completed', path: '/orders/order-5' },
-  { name: 'detail-duplicate', path: '/orders/order-3', prepare: (page) => pressButtons(page, 'Duplicate') },
+  {
+    name: 'detail-duplicate',
+    path: '/orders/order-3',
+    async prepare(page) {
+      await pressButtons(page, 'Duplicate');
+      await getControl(page, /^Change to/).waitFor();
+    },
+  },
   { name: 'detail-pages', path: '/orders/order-1', prepare: (page) => pressButtons(page, 'Enlarge page 1') },
   { name: 'detail-status', path: '/orders/order-1', dataSets, prepare: (page) => pressButtons(page, /^Change status/) },
   {

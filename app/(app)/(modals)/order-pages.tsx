@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { PageGallery } from '@/components/document/PageGallery';
-import { useOrderDocument } from '@/components/document/useOrderDocument';
+import { useOrderPages } from '@/components/document/documentHooks';
 import { OrderRecordLoader, type OrderRecordProps } from '@/components/order-detail/OrderRecordLoader';
 import { StackScreen } from '@/components/ui/StackScreen';
 
@@ -13,7 +13,7 @@ export default function OrderPagesScreen(): ReactElement {
 
 function OrderPages({ record: { order } }: OrderRecordProps): ReactElement {
   const { pageIndex } = useLocalSearchParams<{ pageIndex: string }>();
-  const { pages } = useOrderDocument(order);
+  const pages = useOrderPages(order);
 
   return (
     <StackScreen title={order.number} isModal>
