@@ -10,6 +10,7 @@ import { AppRoot } from '@/AppRoot';
 import { AndroidDatePicker } from '@/components/device/AndroidDatePicker';
 import { CanvasSignaturePad } from '@/components/device/CanvasSignaturePad';
 import { IosDatePicker } from '@/components/device/IosDatePicker';
+import { createSnapshotStore } from '@/database/sqlite/createSnapshotStore';
 import { createSqliteDatabase } from '@/database/sqlite/createSqliteDatabase';
 import { expoContactPicker } from '@/device/adapters/expoContactPicker';
 import { expoDocumentPicker } from '@/device/adapters/expoDocumentPicker';
@@ -28,8 +29,11 @@ import { viewShotCapture } from '@/device/adapters/viewShotCapture';
 import type { DeviceComponents } from '@/device/DeviceComponents';
 import type { AppDependencies } from '@/services/AppDependencies';
 
+const database = createSqliteDatabase(openExpoSqlConnection);
+
 const dependencies: AppDependencies = {
-  database: createSqliteDatabase(openExpoSqlConnection),
+  database,
+  snapshotStore: createSnapshotStore(database, openExpoSqlConnection),
   fileStore: expoFileStore,
   preferenceStore: AsyncStorage,
   pdfPrinter: expoPdfPrinter,

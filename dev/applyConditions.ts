@@ -13,12 +13,20 @@ const CONDITIONS: Record<string, Condition> = {
       orders: { ...orders, save: () => rejectWith('database or disk is full') },
     })),
   }),
+  'no-free-space': ({ fileStore }) => ({ fileStore: { ...fileStore, getFreeSpaceBytes: async () => 0 } }),
+  'transfer-pending': ({ fileStore }) => ({
+    fileStore: {
+      ...fileStore,
+      readRange: (uri, ...range) => (isStoredFileUri(uri) ? waitForever() : fileStore.readRange(uri, ...range)),
+      appendBytes: (uri, bytes) => (isStoredFileUri(uri) ? waitForever() : fileStore.appendBytes(uri, bytes)),
+    },
+  }),
   'database-fails': ({ database }) => ({ database: { ...database, open: () => rejectWith('Simulated open failure') } }),
   'database-newer': ({ database }) => ({ database: { ...database, open: async () => 'newerThanApp' } }),
   'lists-fail': ({ database }) => ({
     database: overrideListQueries(database, () => rejectWith('Simulated read failure')),
   }),
-  'lists-pending': ({ database }) => ({ database: overrideListQueries(database, () => new Promise(() => undefined)) }),
+  'lists-pending': ({ database }) => ({ database: overrideListQueries(database, waitForever) }),
   'render-fails': () => ({
     getLocale() {
       throw new Error('Simulated render failure');
@@ -66,4 +74,12 @@ function overrideRepositories(
 
 function rejectWith(message: string): Promise<never> {
   return Promise.reject(new Error(message));
+}
+
+function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
+function isStoredFileUri(uri: string): boolean {
+  return uri.includes('/documents/');
 }

@@ -22,12 +22,16 @@ import { browserPdfPrinter } from './adapters/browserPdfPrinter';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { BrowserSignaturePad } from './adapters/BrowserSignaturePad';
 import { browserViewCapture } from './adapters/browserViewCapture';
+import { createBrowserSnapshotStore } from './adapters/createBrowserSnapshotStore';
 import { applyConditions } from './applyConditions';
 import { getPreviewLocale, getPreviewTime, PREVIEW_OPTIONS } from './previewOptions';
 import { seedSampleData } from './sampleData/seedSampleData';
 
+const database = createSqliteDatabase(openExpoSqlConnection);
+
 const browserDependencies: AppDependencies = {
-  database: createSqliteDatabase(openExpoSqlConnection),
+  database,
+  snapshotStore: createBrowserSnapshotStore(database),
   fileStore: browserFileStore,
   preferenceStore: AsyncStorage,
   pdfPrinter: browserPdfPrinter,

@@ -1,4 +1,4 @@
-type PreferenceKey = 'activeBusinessId';
+type PreferenceKey = 'activeBusinessId' | 'lastBackupAt' | 'backupReminderDismissedAt';
 
 export interface PreferenceStore {
   getItem(key: PreferenceKey): Promise<string | null>;

@@ -1,4 +1,5 @@
 import type { Database } from '@/database/Database';
+import type { SnapshotStore } from '@/database/SnapshotStore';
 import type { ContactPicker } from '@/device/ContactPicker';
 import type { DocumentPicker } from '@/device/DocumentPicker';
 import type { FileStore } from '@/device/FileStore';
@@ -18,6 +19,7 @@ import type { DeviceLocale } from '@/domain/localeDefaults';
 /** All that the app needs from the device. Each entry point passes its own implementation. */
 export interface AppDependencies {
   database: Database;
+  snapshotStore: SnapshotStore;
   fileStore: FileStore;
   preferenceStore: PreferenceStore;
   pdfPrinter: PdfPrinter;

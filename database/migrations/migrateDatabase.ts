@@ -6,10 +6,12 @@ import type { SqlConnection } from '../sqlite/SqlConnection';
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
 export async function migrateDatabase(connection: SqlConnection): Promise<DatabaseStatus> {
   const [versionRow] = await connection.execute<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = versionRow?.user_version ?? 0;
-  if (storedVersion > MIGRATIONS.length) {
+  if (storedVersion > SCHEMA_VERSION) {
     return 'newerThanApp';
   }
 

@@ -40,7 +40,7 @@ export function createSqliteDatabase(openConnection: () => Promise<SqlConnection
   };
 }
 
-function createRepositories(connection: SqlConnection): Repositories {
+export function createRepositories(connection: SqlConnection): Repositories {
   return {
     businesses: createBusinessRepository(connection),
     settings: createSettingsRepository(connection),

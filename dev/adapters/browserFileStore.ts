@@ -19,13 +19,38 @@ export const browserFileStore: FileStore = {
 
   readBase64: async (uri) => toBase64(await readBytes(uri)),
 
+  async readRange(uri, offset, length) {
+    const blob = await readBlob(uri);
+    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  },
+
   writeBytes,
+
+  async appendBytes(uri, bytes) {
+    const cache = await caches.open(CACHE_NAME);
+    const storedBlob = await (await cache.match(uri))?.blob();
+    await cache.put(uri, new Response(new Blob([storedBlob ?? '', new Uint8Array(bytes)])));
+  },
 
   copyFile: async (sourceUri, destinationUri) => writeBytes(destinationUri, await readBytes(sourceUri)),
 
   async deleteFile(uri) {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(uri);
+  },
+
+  async listDirectory(uri) {
+    const fileUris = await listDescendantUris(uri);
+    return [...new Set(fileUris.map((fileUri) => decodeURI(fileUri.slice(uri.length + 1).replace(/\/.*/, ''))))];
+  },
+
+  async deleteDirectory(uri) {
+    await Promise.all((await listDescendantUris(uri)).map(browserFileStore.deleteFile));
+  },
+
+  async getFreeSpaceBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
   },
 };
 
@@ -41,12 +66,21 @@ export async function startFileWorker(): Promise<void> {
   }
 }
 
-async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+async function listDescendantUris(directoryUri: string): Promise<string[]> {
+  const cache = await caches.open(CACHE_NAME);
+  return (await cache.keys()).map(({ url }) => url).filter((url) => url.startsWith(`${directoryUri}/`));
+}
+
+async function readBlob(uri: string): Promise<Blob> {
   const response = await fetch(uri);
   if (!response.ok) {
     throw new Error(`File not found: uri=${uri}`);
   }
-  return new Uint8Array(await response.arrayBuffer());
+  return response.blob();
+}
+
+async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await readBlob(uri)).arrayBuffer());
 }
 
 async function writeBytes(uri: string, bytes: Uint8Array): Promise<void> {

@@ -1,11 +1,12 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '@/database/sqlite/SqlConnection';
 
 const DATABASE_FILE_NAME = 'orderleaf.db';
 
-export async function openExpoSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+/** Opens the database file at `fileUri`, or the app's own database without it. */
+export async function openExpoSqlConnection(fileUri?: string): Promise<SqlConnection> {
+  const database = await (fileUri ? openDatabaseFile(fileUri) : openDatabaseAsync(DATABASE_FILE_NAME));
 
   return {
     executeScript: (sql) => database.execAsync(sql),
@@ -23,4 +24,11 @@ export async function openExpoSqlConnection(): Promise<SqlConnection> {
 
     close: () => database.closeAsync(),
   };
+}
+
+function openDatabaseFile(fileUri: string): Promise<SQLiteDatabase> {
+  const separatorIndex = fileUri.lastIndexOf('/');
+  const fileName = fileUri.slice(separatorIndex + 1);
+
+  return openDatabaseAsync(fileName, { useNewConnection: true }, fileUri.slice(0, separatorIndex));
 }

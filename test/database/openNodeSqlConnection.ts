@@ -1,10 +1,11 @@
 import Sqlite from 'libsql';
+import { fileURLToPath } from 'node:url';
 
 import type { SqlConnection, SqlValue } from '@/database/sqlite/SqlConnection';
 
 /** Real SQLite in Node. Like the Expo adapter, it prepares each statement anew. */
-export async function openNodeSqlConnection(path = ':memory:'): Promise<SqlConnection> {
-  const database = new Sqlite(path);
+export async function openNodeSqlConnection(pathOrUri = ':memory:'): Promise<SqlConnection> {
+  const database = new Sqlite(pathOrUri.startsWith('file://') ? fileURLToPath(pathOrUri) : pathOrUri);
 
   return {
     executeScript: async (sql) => void database.exec(sql),

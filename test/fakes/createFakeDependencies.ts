@@ -50,6 +50,7 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     fileStore,
     generateId,
     database: createInMemoryDatabase(),
+    snapshotStore: { create: rejectSnapshot, prepare: rejectSnapshot, read: rejectSnapshot, restore: rejectSnapshot },
     preferenceStore: createFakePreferenceStore(),
     pdfPrinter: {
       printToFile(request) {
@@ -89,6 +90,10 @@ export function createFakeDependencies(overrides: Partial<FakeDependencies> = {}
     getLocale: () => ({ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', decimalSeparator: '.' }),
     ...overrides,
   };
+}
+
+function rejectSnapshot(uri: string): Promise<never> {
+  return Promise.reject(new Error(`A snapshot is a SQLite file, so use createInstallation: uri=${uri}`));
 }
 
 function createFakePreferenceStore(): AppDependencies['preferenceStore'] {

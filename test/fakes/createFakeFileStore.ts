@@ -18,6 +18,10 @@ export function createFakeFileStore(documentDirectoryUri = 'file:///documents/')
     return bytes;
   }
 
+  function listDescendantUris(directoryUri: string): string[] {
+    return [...files.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
+  }
+
   return {
     files,
     listStoredFileUris: () =>
@@ -32,5 +36,12 @@ export function createFakeFileStore(documentDirectoryUri = 'file:///documents/')
     writeBytes: async (uri, bytes) => void files.set(uri, bytes),
     copyFile: async (sourceUri, destinationUri) => void files.set(destinationUri, await readBytes(sourceUri)),
     deleteFile: async (uri) => void files.delete(uri),
+    readRange: async (uri, offset, length) => new Uint8Array((await readBytes(uri)).subarray(offset, offset + length)),
+    appendBytes: async (uri, bytes) => void files.set(uri, Buffer.concat([files.get(uri) ?? Buffer.alloc(0), bytes])),
+    listDirectory: async (uri) => [
+      ...new Set(listDescendantUris(uri).map((fileUri) => fileUri.slice(uri.length + 1).replace(/\/.*/, ''))),
+    ],
+    deleteDirectory: async (uri) => listDescendantUris(uri).forEach((fileUri) => files.delete(fileUri)),
+    getFreeSpaceBytes: async () => Infinity,
   };
 }
