@@ -1,11 +1,13 @@
 import type { DatabaseStatus } from '@/database/Database';
+import { deleteUnusedFiles } from '@/services/files/unusedFiles';
 
-import { api, callService } from './api';
+import { api, callService, runCommand } from './api';
 
-export const { useOpenDatabaseQuery } = api.injectEndpoints({
+export const { useOpenDatabaseQuery, useDeleteUnusedFilesMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     openDatabase: build.query<DatabaseStatus, void>({
       queryFn: callService(({ database }) => database.open()),
     }),
+    deleteUnusedFiles: build.mutation<null, void>({ queryFn: runCommand(deleteUnusedFiles) }),
   }),
 });

@@ -1,12 +1,12 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ActiveBusinessContext } from '@/contexts/ActiveBusinessContext';
 import { useGetActiveBusinessQuery } from '@/store/businessApi';
-import { useOpenDatabaseQuery } from '@/store/startupApi';
+import { useDeleteUnusedFilesMutation, useOpenDatabaseQuery } from '@/store/startupApi';
 
 import { BrandScreen } from './BrandScreen';
 
@@ -15,10 +15,19 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
   const { t } = useTranslation();
   const databaseQuery = useOpenDatabaseQuery();
   const businessQuery = useGetActiveBusinessQuery(undefined, { skip: databaseQuery.data !== 'ready' });
+  const [deleteUnusedFiles] = useDeleteUnusedFilesMutation();
+
+  // A restore resets every query. Keeping the last profile meanwhile keeps the navigator and the toasts mounted.
+  const [profile, setProfile] = useState(businessQuery.data);
+  if (businessQuery.data !== undefined && businessQuery.data !== profile) {
+    setProfile(businessQuery.data);
+  }
 
   const failedQuery = [databaseQuery, businessQuery].find((query) => query.isError);
   const isNewerThanApp = databaseQuery.data === 'newerThanApp';
-  const isSettled = businessQuery.data !== undefined || failedQuery !== undefined || isNewerThanApp;
+  const hasStarted = profile !== undefined;
+  const hasReloadFailed = businessQuery.data === undefined && failedQuery !== undefined;
+  const isSettled = hasStarted || failedQuery !== undefined || isNewerThanApp;
 
   useEffect(() => {
     if (isSettled) {
@@ -26,8 +35,15 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
     }
   }, [isSettled]);
 
-  if (businessQuery.data !== undefined) {
-    return <ActiveBusinessContext value={businessQuery.data}>{children}</ActiveBusinessContext>;
+  // A failure costs only space, and the next start tries again.
+  useEffect(() => {
+    if (hasStarted) {
+      void deleteUnusedFiles();
+    }
+  }, [hasStarted, deleteUnusedFiles]);
+
+  if (hasStarted && !hasReloadFailed) {
+    return <ActiveBusinessContext value={profile}>{children}</ActiveBusinessContext>;
   }
   if (!isSettled) {
     return null;
