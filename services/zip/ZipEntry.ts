@@ -1,0 +1,6 @@
+export interface ZipEntry {
+  path: string;
+  sizeBytes: number;
+  /** Unsigned. */
+  crc32: number;
+}
