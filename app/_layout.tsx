@@ -37,6 +37,7 @@ function RootStack(): ReactElement {
       <Stack.Protected guard={!hasBusiness}>
         <Stack.Screen name="setup" />
       </Stack.Protected>
+      <Stack.Screen name="restore" />
     </Stack>
   );
 }

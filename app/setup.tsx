@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { RestoreLink } from '@/components/backup/RestoreLink';
 import { BusinessForm } from '@/components/business/BusinessForm';
 import { BrandScreen } from '@/components/shell/BrandScreen';
 import { AppText } from '@/components/ui/AppText';
@@ -23,7 +24,9 @@ export default function SetupScreen(): ReactElement {
 
   return (
     <BrandScreen introduction={introduction}>
-      <BusinessForm submitLabel={t('business.setupSubmit')} />
+      <BusinessForm submitLabel={t('business.setupSubmit')}>
+        <RestoreLink hint={t('backup.restore.firstRunHint')} />
+      </BusinessForm>
     </BrandScreen>
   );
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
-import { useFormatter } from './useFormatter';
+import { useFallbackFormatter } from './useFallbackFormatter';
 
 const BYTES_PER_KILOBYTE = 1024;
 
 export function useFileSizeFormatter(): (sizeBytes: number) => string {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatNumber } = useFallbackFormatter();
 
   return (sizeBytes) =>
     sizeBytes < BYTES_PER_MEGABYTE

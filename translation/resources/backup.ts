@@ -1,1 +1,109 @@
-export const backup = {};
+export const backup = {
+  section: 'Your data',
+  title: 'Back up and restore',
+  percent: '{{percent}}%',
+  finishing: 'Finishing',
+  keepOpen: 'Keep Orderleaf open until this is done.',
+  status: {
+    never: 'No backup yet',
+    age_zero: 'Last backup today',
+    age_one: 'Last backup yesterday',
+    age_other: 'Last backup {{count, number}} days ago',
+    neverHint: 'Make one every month.',
+    newOrders_zero: 'No new orders since then',
+    newOrders_one: '1 order is not in a backup',
+    newOrders_other: '{{count, number}} orders are not in a backup',
+  },
+  facts: {
+    local: {
+      title: 'Your data is only on this phone',
+      message: 'Save the backup to a cloud drive or a computer.',
+    },
+    complete: {
+      title: 'One file holds everything',
+      message: 'Every business, with its orders, contacts and files.',
+    },
+    unencrypted: {
+      title: 'The file is not encrypted',
+      message: 'Anyone who has it can see your orders and signatures.',
+    },
+  },
+  create: {
+    action: 'Back up now',
+    running: 'Backing up',
+    failed: 'Could not back up',
+    saved: 'Backup saved',
+    question: 'Did you save the backup?',
+    questionMessage: "Orderleaf can't tell whether the file was saved. It counts as a backup only if it was.",
+    missingFiles_one: '1 file is missing from this phone, so the backup is without it.',
+    missingFiles_other: '{{count, number}} files are missing from this phone, so the backup is without them.',
+    confirm: 'Yes, saved',
+    decline: 'No',
+  },
+  reminder: {
+    message: '{{orderCount, number}} orders are only on this phone.',
+    action: 'Make a backup',
+  },
+  restore: {
+    title: 'Restore',
+    open: 'Restore a backup',
+    openHint: 'Replaces what is on this phone',
+    firstRunHint: 'From your old phone',
+    introduction: {
+      title: 'Choose your backup',
+      message: 'Its name starts with “Orderleaf-backup”. You will see what it holds before anything changes.',
+    },
+    checking: {
+      title: 'Checking your backup',
+      message: 'Every record and file is checked first. Nothing changes yet.',
+      label: 'Checking',
+    },
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    running: 'Restoring',
+    readFailed: 'Could not read the file',
+    failed: 'Could not restore',
+    valid: 'Ready to restore',
+    createdAt: 'Backed up {{date}}',
+    fileCount_zero: 'No pictures or files',
+    fileCount_one: '1 picture or file · {{size}}',
+    fileCount_other: '{{count, number}} pictures and files · {{size}}',
+    contents: 'In this backup',
+    replaced: 'Replaced on this phone',
+    replacedHint: 'Everything on this phone is replaced. What was added or changed after this backup will be lost.',
+    action: 'Restore this backup',
+    question: 'Replace your data?',
+    questionMessage:
+      "{{businesses}} and {{orders}} on this phone will be replaced by the backup. This can't be undone.",
+    businessCount_one: '1 business',
+    businessCount_other: '{{count, number}} businesses',
+    confirm: 'Replace',
+    done: 'Backup restored',
+  },
+  failures: {
+    foreign: {
+      title: 'This is not an Orderleaf backup',
+      message: 'Choose a ZIP file that was made with “Back up now”. Nothing was changed.',
+    },
+    truncated: {
+      title: 'This file is incomplete',
+      message: 'Its end is missing. Download or copy it again. Nothing was changed.',
+    },
+    altered: {
+      title: 'This backup is damaged',
+      message: 'Its contents were damaged or edited after it was made. Try another copy. Nothing was changed.',
+    },
+    newer: {
+      title: 'This backup needs a newer app',
+      message: 'It was made by a newer version. Update Orderleaf and try again. Nothing was changed.',
+    },
+    unsafePath: {
+      title: 'This backup is not safe',
+      message: "It names a file outside Orderleaf's own folders. Try another copy. Nothing was changed.",
+    },
+    insufficientSpace: {
+      title: 'Not enough space',
+      message: 'Free up at least {{size}} on this phone and try again. Nothing was changed.',
+    },
+  },
+};

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DataSettings } from '@/components/settings/DataSettings';
 import { FormatSettings } from '@/components/settings/FormatSettings';
 import { NewOrderSettings } from '@/components/settings/NewOrderSettings';
 import { OutputSettings } from '@/components/settings/OutputSettings';
@@ -21,6 +22,7 @@ export default function SettingsScreen(): ReactElement {
         <NewOrderSettings />
         <OutputSettings />
         <FormatSettings />
+        <DataSettings />
         <AppText variant="caption" color="foregroundMuted" className="mt-2 text-center">
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </AppText>

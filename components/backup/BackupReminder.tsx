@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
+import { isBackupReminderDue } from '@/domain/backupReminder';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useToday } from '@/hooks/useToday';
+import { useDismissBackupReminderMutation, useGetBackupStatusQuery } from '@/store/backupApi';
+
+export function BackupReminder(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: status } = useGetBackupStatusQuery();
+  const [dismissReminder] = useDismissBackupReminderMutation();
+  const dismissal = useAsyncAction(t('errors.saveFailed'), () => dismissReminder().unwrap());
+
+  if (!status || !isBackupReminderDue(status, today)) {
+    return null;
+  }
+
+  return (
+    <View className="px-5 pb-3">
+      <Notice
+        icon="shield"
+        message={t('backup.reminder.message', { orderCount: status.newOrderCount })}
+        action={<TextButton label={t('backup.reminder.action')} onPress={() => router.navigate('/backup')} />}
+        onDismiss={dismissal.run}
+      />
+    </View>
+  );
+}
