@@ -5,6 +5,7 @@ import type { AppDependencies } from '@/services/AppDependencies';
 import { deleteUnsavedFiles } from '@/services/drafts/discardDraft';
 
 import { type DraftRootState, selectUnsavedDraft } from './draftSelectors';
+import { draftActions } from './orderDraftSlice';
 
 const PERSIST_DELAY_MS = 200;
 
@@ -16,14 +17,18 @@ export function createDraftMiddleware(dependencies: AppDependencies): Middleware
     // Closing is no change: the editor also unmounts when Android destroys the activity, and the draft must survive that.
     predicate: (_action, state, previousState) =>
       state.orderDraft.draft !== null && selectUnsavedDraft(state) !== selectUnsavedDraft(previousState),
-    async effect(_action, { cancelActiveListeners, delay, getState }) {
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
       const draft = selectUnsavedDraft(getState());
 
       // Debounces the writes while the user types.
       cancelActiveListeners();
       await delay(PERSIST_DELAY_MS);
 
-      await dependencies.database.runInTransaction(({ drafts }) => (draft ? drafts.save(draft) : drafts.clear()));
+      const write = dependencies.database.runInTransaction(({ drafts }) =>
+        draft ? drafts.save(draft) : drafts.clear(),
+      );
+      const [result] = await Promise.allSettled([write]);
+      dispatch(draftActions.setPersistenceFailed(result.status === 'rejected'));
     },
   });
 

@@ -13,9 +13,17 @@ interface OrderDraftState {
   hasAttemptedSave: boolean;
   /** The order number that the last save rejected as already used. */
   rejectedNumber: string | null;
+  /** Whether the last write of the copy for draft recovery failed. */
+  hasPersistenceFailed: boolean;
 }
 
-const initialState: OrderDraftState = { draft: null, baseline: null, hasAttemptedSave: false, rejectedNumber: null };
+const initialState: OrderDraftState = {
+  draft: null,
+  baseline: null,
+  hasAttemptedSave: false,
+  rejectedNumber: null,
+  hasPersistenceFailed: false,
+};
 
 /** Creates a reducer that edits the open draft. An action that arrives after the editor closed is ignored. */
 function createDraftReducer<Payload>(editDraft: (draft: OrderDraft, payload: Payload) => void) {
@@ -37,6 +45,9 @@ export const orderDraftSlice = createSlice({
     /** After a save or a discard, nothing is left to recover. */
     resetBaseline(state) {
       state.baseline = state.draft;
+    },
+    setPersistenceFailed(state, { payload: hasFailed }: PayloadAction<boolean>) {
+      state.hasPersistenceFailed = hasFailed;
     },
     recordSaveAttempt(state) {
       state.hasAttemptedSave = true;

@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type AppBarAction, StackScreen } from '@/components/ui/StackScreen';
 import type { ValidatedField } from '@/domain/orderDraft';
-import { useDraftField } from '@/store/storeHooks';
+import { useAppSelector, useDraftField } from '@/store/storeHooks';
 
 import { EditorActionBar } from './EditorActionBar';
 import { type FieldFocusRequest, FieldFocusContext } from './FieldFocusContext';
@@ -17,6 +18,7 @@ type EditorMode = 'edit' | 'preview' | 'fullScreenPreview';
 export function OrderEditor(): ReactElement {
   const { t } = useTranslation();
   const isNew = useDraftField('isNew');
+  const hasPersistenceFailed = useAppSelector((state) => state.orderDraft.hasPersistenceFailed);
   const [mode, setMode] = useState<EditorMode>('edit');
   const [focusRequest, setFocusRequest] = useState<FieldFocusRequest | null>(null);
   const isFullScreen = mode === 'fullScreenPreview';
@@ -42,7 +44,7 @@ export function OrderEditor(): ReactElement {
       action={mode === 'edit' ? undefined : fullScreenAction}
     >
       {!isFullScreen && (
-        <View className="px-5 pb-1 pt-4">
+        <View className="gap-3 px-5 pb-1 pt-4">
           <SegmentedControl
             options={[
               { value: 'edit', label: t('editor.editMode') },
@@ -51,6 +53,7 @@ export function OrderEditor(): ReactElement {
             selectedValue={mode}
             onSelect={changeMode}
           />
+          {hasPersistenceFailed && <Notice isError message={t('editor.recovery.unavailable')} />}
         </View>
       )}
       {mode === 'edit' ? (

@@ -143,6 +143,15 @@ describe('draft recovery', () => {
     expect(dependencies.fileStore.listStoredFileUris()).toEqual([]);
   });
 
+  it('warns when the draft cannot be stored', async () => {
+    const { database } = await startEditor();
+    jest.spyOn(database, 'runInTransaction').mockRejectedValue(new Error('database or disk is full'));
+
+    await fillFields({ Notes: 'Call on arrival' });
+
+    expect(screen.getByText(/these changes will be lost/)).toBeOnTheScreen();
+  });
+
   it('takes no order number', async () => {
     const dependencies = await interruptNewOrder();
 

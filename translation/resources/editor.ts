@@ -38,5 +38,6 @@ export const editor = {
     title: 'Continue your order?',
     message: 'Orderleaf closed before you saved {{number}}. Your changes are still here.',
     confirm: 'Continue',
+    unavailable: 'Your phone may be out of space. If Orderleaf closes before you save, these changes will be lost.',
   },
 };
