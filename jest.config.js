@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   'linebreak',
   'p-timeout',
   'react-redux',
-  'read-excel-file',
   'unicode-trie',
 ];
 const REACT_NATIVE_PACKAGES = ['@?expo', '@?react-native', '@gorhom', '@shopify', 'nativewind', 'standard-navigation'];
