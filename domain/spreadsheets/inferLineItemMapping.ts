@@ -1,0 +1,72 @@
+import maxBy from 'lodash/maxBy';
+import meanBy from 'lodash/meanBy';
+import partition from 'lodash/partition';
+
+import { type ColumnMapping, createMapping } from './columnMapping';
+import type { LineItemField } from './lineItemFields';
+import { getNumberKind, isNumberLike, type NumberKind, readNumber } from './numberCells';
+import { getCellText } from './sheet';
+import { type Column, matchesMostCells, type Table } from './table';
+import { DECIMAL_SEPARATORS, roundAmount } from '../numberFormat';
+import { calculateLineTotal } from '../totals';
+
+const SAMPLE_ROW_COUNT = 20;
+
+/** Maps columns by their content. Numbers without a sign are read in the order quantity, rate, tax. */
+export function inferLineItemMapping(table: Table): ColumnMapping<LineItemField> {
+  const [numberColumns, textColumns] = partition(table.columns, (column) => matchesMostCells(column, isNumberLike));
+  const description = maxBy(textColumns, ({ sampleCells }) => meanBy(sampleCells, (cell) => getCellText(cell).length));
+  const otherTextColumns = textColumns.filter((column) => column !== description);
+  const quantityWithUnit = findColumnOfKind(otherTextColumns, 'withUnit');
+  const markedTax = findColumnOfKind(numberColumns, 'percent');
+
+  // Two numbers are a quantity and a rate, even when the first counts up.
+  const candidates = numberColumns.filter(
+    (column) => column !== markedTax && (numberColumns.length <= 2 || !isPositionColumn(column)),
+  );
+  const rateIndex = quantityWithUnit || candidates.length === 1 ? 0 : 1;
+  const rate = findColumnOfKind(candidates, 'money') ?? candidates[rateIndex];
+  const quantity = quantityWithUnit ?? candidates.find((column) => column !== rate && !hasKind(column, 'money'));
+
+  const remainingColumns = candidates.filter((column) => column !== rate && column !== quantity);
+  const lineTotal = quantity && rate && remainingColumns.find((column) => isProduct(table, [quantity, rate, column]));
+
+  return createMapping([
+    ['description', description],
+    ['quantity', quantity],
+    ['unit', otherTextColumns.find((column) => column !== quantityWithUnit && isUnitColumn(column))],
+    ['rate', rate],
+    ['taxPercent', markedTax ?? remainingColumns.find((column) => column !== lineTotal && hasKind(column, 'plain'))],
+    ['lineTotal', lineTotal],
+  ]);
+}
+
+function hasKind(column: Column, kind: NumberKind): boolean {
+  return matchesMostCells(column, (cell) => getNumberKind(cell) === kind);
+}
+
+function findColumnOfKind(columns: Column[], kind: NumberKind): Column | undefined {
+  return columns.find((column) => hasKind(column, kind));
+}
+
+/** A first column that numbers the rows. */
+function isPositionColumn({ index, sampleCells }: Column): boolean {
+  return index === 0 && sampleCells.every((cell, rowIndex) => getCellText(cell) === String(rowIndex + 1));
+}
+
+function isUnitColumn(column: Column): boolean {
+  return matchesMostCells(column, (cell) => /^\D{1,10}[23]?$/.test(getCellText(cell)));
+}
+
+/** Reports whether the third column is the first times the second in most rows that have all three. */
+function isProduct({ rows }: Table, columns: [Column, Column, Column]): boolean {
+  return DECIMAL_SEPARATORS.some((decimalSep) => {
+    const results = rows.slice(0, SAMPLE_ROW_COUNT).flatMap(({ cells }) => {
+      const [quantity, rate, product] = columns.map(({ index }) => readNumber(cells[index] ?? '', decimalSep));
+      return quantity && rate && product
+        ? [roundAmount(calculateLineTotal({ quantity, rate })) === roundAmount(product)]
+        : [];
+    });
+    return results.filter(Boolean).length > results.length / 2;
+  });
+}

@@ -1,0 +1,31 @@
+import type { DecimalString } from '../decimal';
+
+/** A cell that a workbook stores as a number, so that its value depends on no decimal separator. */
+interface NumericCell {
+  /** As the workbook displays it, with the leading zeros of a postal code. */
+  text: string;
+  value: DecimalString;
+}
+
+export type Cell = string | NumericCell;
+
+export interface SheetRow {
+  /** As a spreadsheet program shows it: from 1, counting empty rows. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  /** Empty for delimited text. */
+  name: string;
+  /** Without empty rows. */
+  rows: SheetRow[];
+}
+
+export function getCellText(cell: Cell = ''): string {
+  return typeof cell === 'string' ? cell : cell.text;
+}
+
+export function listFilledTexts({ cells }: SheetRow): string[] {
+  return cells.filter(Boolean).map(getCellText);
+}
