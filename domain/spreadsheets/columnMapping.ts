@@ -20,28 +20,6 @@ export interface ImportTarget<Field extends string> {
   findMissingField: (mapping: ColumnMapping<Field>) => Field | null;
 }
 
-interface MappingSuggestion<Field extends string> {
-  mapping: ColumnMapping<Field>;
-  /** True when the mapping rests on the cells' content instead of column names. */
-  isInferred: boolean;
-}
-
-/** Uses the column names, and adds what the cells suggest when the names leave a required field unmapped. */
-export function suggestMapping<Field extends string>(
-  table: Table,
-  target: ImportTarget<Field>,
-): MappingSuggestion<Field> {
-  const namedMapping = target.mapNamedColumns(table);
-  if (!target.findMissingField(namedMapping)) {
-    return { mapping: namedMapping, isInferred: false };
-  }
-
-  const inferredEntries = target
-    .inferMapping(table)
-    .filter(({ column, field }) => namedMapping.every((entry) => entry.column !== column && entry.field !== field));
-  return { mapping: [...namedMapping, ...inferredEntries], isInferred: true };
-}
-
 export function mapColumnsByName<Field extends string>(
   { columns }: Table,
   patterns: ColumnNamePatterns<Field>,

@@ -5,9 +5,6 @@ import { ADDRESS_FIELDS, type ContactField } from './contactFields';
 import type { SheetRow } from './sheet';
 import type { ContactKind } from '../contact';
 
-/** Google Contacts puts several values of one label in one cell. */
-export const MULTIPLE_VALUE_SEPARATOR = ':::';
-
 type AddressType = 'main' | 'shipping' | 'home' | 'other';
 
 const ADDRESS_TYPE_PATTERNS: [AddressType, RegExp][] = [
@@ -49,8 +46,10 @@ export function readAddress(row: SheetRow, addressGroups: ColumnMapping<ContactF
 }
 
 function joinAddress(row: SheetRow, group: ColumnMapping<ContactField>, contactName: string): string {
+  // Google Contacts puts all addresses that have one label in the same cells.
+  const isGoogleAddress = group.every(({ column }) => ADDRESS_NUMBER_PATTERN.test(column.key));
   const listParts = (field: ContactField): string[] =>
-    listFieldTexts(row, group, field).map((text) => text.split(MULTIPLE_VALUE_SEPARATOR, 1).join().trim());
+    listFieldTexts(row, group, field).map((text) => (isGoogleAddress ? text.replace(/ ?:::.*/s, '') : text));
 
   // QuickBooks Desktop repeats the name in the first of its address columns.
   const streetLines = listParts('address').filter((line) => group.length === 1 || line !== contactName);

@@ -1,17 +1,11 @@
 import { getNumberKind, parseNumberText } from './numberCells';
+import type { AmbiguousNumber } from './sheet';
 import type { Column, Table } from './table';
-import type { DecimalString } from '../decimal';
 import type { DecimalSeparator } from '../numberFormat';
 
-/** A number such as `1,250`, with its value under each decimal separator. */
-export interface AmbiguousNumber {
-  rowNumber: number;
-  text: string;
-  values: Record<DecimalSeparator, DecimalString>;
-}
-
 export type SeparatorDetection =
-  { decimalSep: DecimalSeparator; ambiguousNumber: null } | { decimalSep: null; ambiguousNumber: AmbiguousNumber };
+  | { decimalSep: DecimalSeparator; ambiguousNumber: null }
+  | { decimalSep: null; ambiguousNumber: AmbiguousNumber<DecimalSeparator> };
 
 /**
  * Decides from the numbers that have only one reading, such as `2,5`. Outside `numberColumns` only money counts,
@@ -19,7 +13,7 @@ export type SeparatorDetection =
  */
 export function detectDecimalSeparator({ rows, columns }: Table, numberColumns: Column[]): SeparatorDetection {
   const provenSeparators = new Set<DecimalSeparator>();
-  let ambiguousNumber: AmbiguousNumber | undefined;
+  let ambiguousNumber: AmbiguousNumber<DecimalSeparator> | undefined;
 
   for (const column of columns) {
     const isNumberColumn = numberColumns.includes(column);

@@ -36,7 +36,7 @@ function findUnknownHeader(rows: SheetRow[], patterns: ColumnNamePatterns): Shee
   const maxFilledCount = Math.max(...rows.map((row) => listFilledTexts(row).length));
   const wideRows = rows.filter((row) => listFilledTexts(row).length > maxFilledCount / 2);
   const firstDataIndex = wideRows.findIndex((row) => listFilledTexts(row).some(isDataText));
-  const wordRows = firstDataIndex === -1 ? wideRows : wideRows.slice(0, firstDataIndex);
+  const wordRows = firstDataIndex === -1 ? rows : wideRows.slice(0, firstDataIndex);
 
   const namedRow = wordRows.find((row) => listFilledTexts(row).some((text) => isKnownColumnName(text, patterns)));
   return namedRow ?? (firstDataIndex === -1 ? null : (wordRows[0] ?? null));

@@ -20,7 +20,7 @@ export function formatCsv(rows: CsvCell[][], decimalSep: DecimalSeparator): stri
   const csv = Papa.unparse(textRows, {
     delimiter: decimalSep === ',' ? ';' : ',',
     // LibreOffice splits at each of these by default, and the text after one could start a formula.
-    quotes: (text: string) => /[,;\t]/.test(text),
+    quotes: (text: string) => /[,;\t]/.test(text) && !/^\d+,\d+$/.test(text),
   });
 
   return `${BYTE_ORDER_MARK}${csv}\r\n`;

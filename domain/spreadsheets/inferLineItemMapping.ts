@@ -11,6 +11,7 @@ import { DECIMAL_SEPARATORS, roundAmount } from '../numberFormat';
 import { calculateLineTotal } from '../totals';
 
 const SAMPLE_ROW_COUNT = 20;
+const ARTICLE_NUMBER_PATTERN = /^\d{5,}$/;
 
 /** Maps columns by their content. Numbers without a sign are read in the order quantity, rate, tax. */
 export function inferLineItemMapping(table: Table): ColumnMapping<LineItemField> {
@@ -20,10 +21,8 @@ export function inferLineItemMapping(table: Table): ColumnMapping<LineItemField>
   const quantityWithUnit = findColumnOfKind(otherTextColumns, 'withUnit');
   const markedTax = findColumnOfKind(numberColumns, 'percent');
 
-  // Two numbers are a quantity and a rate, even when the first counts up.
-  const candidates = numberColumns.filter(
-    (column) => column !== markedTax && (numberColumns.length <= 2 || !isPositionColumn(column)),
-  );
+  const unmarkedColumns = numberColumns.filter((column) => column !== markedTax);
+  const candidates = startsWithIdentifier(table, unmarkedColumns) ? unmarkedColumns.slice(1) : unmarkedColumns;
   const rateIndex = quantityWithUnit || candidates.length === 1 ? 0 : 1;
   const rate = findColumnOfKind(candidates, 'money') ?? candidates[rateIndex];
   const quantity = quantityWithUnit ?? candidates.find((column) => column !== rate && !hasKind(column, 'money'));
@@ -49,9 +48,15 @@ function findColumnOfKind(columns: Column[], kind: NumberKind): Column | undefin
   return columns.find((column) => hasKind(column, kind));
 }
 
-/** A first column that numbers the rows. */
-function isPositionColumn({ index, sampleCells }: Column): boolean {
-  return index === 0 && sampleCells.every((cell, rowIndex) => getCellText(cell) === String(rowIndex + 1));
+/** Reports whether the first of three or more number columns holds positions or article numbers. */
+function startsWithIdentifier(table: Table, [first, second, third]: Column[]): boolean {
+  if (first?.index !== 0 || !second || !third || isProduct(table, [first, second, third])) {
+    return false;
+  }
+
+  const texts = first.sampleCells.map(getCellText);
+  const isSequence = texts.length > 1 && texts.every((text, index) => text === String(index + 1));
+  return isSequence || texts.every((text) => ARTICLE_NUMBER_PATTERN.test(text));
 }
 
 function isUnitColumn(column: Column): boolean {

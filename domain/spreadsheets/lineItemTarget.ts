@@ -20,6 +20,9 @@ import { getNumberKind, isNumberLike, readNumber } from './numberCells';
 import { matchesMostCells, type Table } from './table';
 
 const TAX_SAMPLE_ROW_COUNT = 50;
+/** The range of sales tax and VAT rates. */
+const MIN_TAX_SHARE = 0.02;
+const MAX_TAX_SHARE = 0.3;
 
 export const LINE_ITEM_TARGET: ImportTarget<LineItemField> = {
   fields: LINE_ITEM_FIELDS,
@@ -71,9 +74,11 @@ function hasTaxAmounts({ rows }: Table, mapping: ColumnMapping<LineItemField>): 
     .map((row) => {
       const readField = (field: LineItemField): number => Number(readNumber(getFieldCell(row, mapping, field), '.'));
       const tax = readField('taxPercent');
-      return { tax, share: Math.round((100 * tax) / (readField('quantity') * readField('rate'))) };
+      const share = tax / (readField('quantity') * readField('rate'));
+      // An amount is rounded to the cent, so only the first digits of its share repeat.
+      return { tax, share: Number(share.toPrecision(2)) };
     })
-    .filter(({ share }) => share > 0 && share <= 100);
+    .filter(({ share }) => share >= MIN_TAX_SHARE && share <= MAX_TAX_SHARE);
 
   return kinds.includes('money') || uniqBy(samples, 'share').length < uniqBy(samples, 'tax').length;
 }

@@ -1,9 +1,9 @@
 import { type ColumnMapping, findFieldColumn, getFieldCell, hasAnyField } from './columnMapping';
-import type { LineItemField } from './lineItemFields';
+import { type LineItemField, UNQUALIFIED_TAX_PATTERN } from './lineItemFields';
 import { readNumber } from './numberCells';
 import type { AcceptedRow } from './reviewRows';
 import { getCellText } from './sheet';
-import type { Table } from './table';
+import type { Column, Table } from './table';
 import { type CurrencyCode, getCurrencySymbol, isCurrencyCode } from '../currencies';
 import { Decimal, type DecimalString } from '../decimal';
 import type { LineItemDetails } from '../lineItem';
@@ -45,6 +45,13 @@ export function findForeignCurrency(
     .flatMap((column) => (column ? [column.name, ...column.sampleCells.map(getCellText)] : []))
     .flatMap((text) => text.match(/\p{Sc}/gu) ?? text.split(/[^A-Za-z]+/).filter(isCurrencyCode))
     .find((mark) => mark !== currency && !getCurrencySymbol(currency).includes(mark));
+}
+
+/** Returns a tax column while no column gives the tax percent, as when it holds amounts. */
+export function findUnusedTaxColumn({ columns }: Table, mapping: ColumnMapping<LineItemField>): Column | undefined {
+  return hasAnyField(mapping, 'taxPercent')
+    ? undefined
+    : columns.find(({ key }) => UNQUALIFIED_TAX_PATTERN.test(key.replace(/AMOUNT$/, '')));
 }
 
 /** A line total can be stated before or after tax. */

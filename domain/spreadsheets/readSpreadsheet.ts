@@ -5,7 +5,7 @@ import type { ColumnNamePatterns } from './columnNames';
 import { findHeaderRow, scoreBestHeader } from './findHeaderRow';
 import { type Delimiter, DELIMITERS, parseDelimitedText } from './parseDelimitedText';
 import { isWorkbook, parseWorkbook } from './parseWorkbook';
-import type { Sheet } from './sheet';
+import type { Sheet, SheetRow } from './sheet';
 import { SpreadsheetError } from './SpreadsheetError';
 import { HEADER_SEARCH_ROW_COUNT, OVERFLOW_ROW_COUNT, SPREADSHEET_LIMITS } from './spreadsheetLimits';
 import { findUsualCellCount, listRowsBelow } from './table';
@@ -65,14 +65,19 @@ export function checkSpreadsheetSize(sizeBytes: number): void {
 function chooseDelimiter(text: string, patterns: ColumnNamePatterns): Delimiter {
   const candidates = DELIMITERS.map((delimiter) => {
     const { rows } = parseDelimitedText(text.slice(0, DELIMITER_SAMPLE_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT);
-    const splitRows = rows.filter(({ cells }) => cells.length > 1);
-    const usualCellCount = findUsualCellCount(splitRows);
-    const evenRowCount = splitRows.filter(({ cells }) => cells.length === usualCellCount).length;
-
-    return { delimiter, score: scoreBestHeader(rows, patterns) * HEADER_SEARCH_ROW_COUNT + evenRowCount };
+    return { delimiter, score: scoreBestHeader(rows, patterns) * HEADER_SEARCH_ROW_COUNT + countEvenRows(rows) };
   });
 
   return maxBy(candidates, 'score')?.delimiter ?? ',';
+}
+
+function countEvenRows(rows: SheetRow[]): number {
+  const cellCount = findUsualCellCount(rows);
+  const evenRowCount = rows.filter(({ cells }) => cells.length === cellCount).length;
+
+  // A comma in a few rows of a single column, as in "Alder Tea, Inc.", is no delimiter.
+  const isTable = cellCount > 2 || (cellCount === 2 && evenRowCount >= rows.length / 2);
+  return isTable ? evenRowCount : 0;
 }
 
 function createSpreadsheet(allSheets: Sheet[], patterns: ColumnNamePatterns): Spreadsheet {

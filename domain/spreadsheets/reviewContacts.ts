@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { type ColumnMapping, hasAnyField, listFieldTexts } from './columnMapping';
-import { groupAddressColumns, MULTIPLE_VALUE_SEPARATOR, readAddress } from './contactAddress';
+import { groupAddressColumns, readAddress } from './contactAddress';
 import type { ContactField } from './contactFields';
 import { reviewRows, type RowReview, validateRow } from './reviewRows';
 import type { SheetRow } from './sheet';
@@ -9,9 +9,11 @@ import type { Table } from './table';
 import { type ContactDetails, contactDetailsSchema, type ContactKind } from '../contact';
 import { createIdentityKey } from '../textKeys';
 
-const EMAIL_SEPARATOR_PATTERN = new RegExp(`${MULTIPLE_VALUE_SEPARATOR}|[,;\\n]`);
-/** A QuickBooks report lists the numbers in one cell: "Phone: 555 0101 Mobile: 555 0102". */
-const PHONE_SEPARATOR_PATTERN = new RegExp(`${MULTIPLE_VALUE_SEPARATOR}|\\n|^Phone:|(?=Mobile:|Fax:)`);
+/** Google Contacts separates the values in a cell with `:::`. */
+const EMAIL_SEPARATOR_PATTERN = /:::|[,;\n]/;
+/** A QuickBooks report labels them: "Phone: 555 0101 Mobile: 555 0102". */
+const PHONE_SEPARATOR_PATTERN = /:::|\n|^Phone:|(?=Mobile:|Fax:)/;
+const PHONE_LIST_COLUMN_PATTERN = /^PHONE(NUMBERS|\dVALUE)$/;
 
 type ContactMapping = ColumnMapping<ContactField>;
 
@@ -51,8 +53,9 @@ export function reviewContacts(
 /** A contact has one email address and one phone number, so further ones go into its notes. */
 function readContactDetails(row: SheetRow, mapping: ContactMapping, addressGroups: ContactMapping[]): ContactDetails {
   const { name, contactPerson } = readNames(row, mapping);
-  const [email = '', ...otherEmails] = splitValues(listFieldTexts(row, mapping, 'email'), EMAIL_SEPARATOR_PATTERN);
-  const [phone = '', ...otherPhones] = splitValues(listFieldTexts(row, mapping, 'phone'), PHONE_SEPARATOR_PATTERN);
+  const emails = listFieldTexts(row, mapping, 'email').flatMap((text) => text.split(EMAIL_SEPARATOR_PATTERN));
+  const [email = '', ...otherEmails] = listDistinctValues(emails);
+  const [phone = '', ...otherPhones] = listDistinctValues(listPhones(row, mapping));
 
   return {
     name,
@@ -78,7 +81,12 @@ function readNames(row: SheetRow, mapping: ContactMapping): Pick<ContactDetails,
     : { name: personName, contactPerson: '' };
 }
 
-function splitValues(texts: string[], separatorPattern: RegExp): string[] {
-  const values = texts.flatMap((text) => text.split(separatorPattern)).map((value) => value.trim());
-  return uniq(values.filter(Boolean));
+function listPhones(row: SheetRow, mapping: ContactMapping): string[] {
+  const texts = listFieldTexts(row, mapping, 'phone');
+  const hasPhoneLists = mapping.some(({ column }) => PHONE_LIST_COLUMN_PATTERN.test(column.key));
+  return hasPhoneLists ? texts.flatMap((text) => text.split(PHONE_SEPARATOR_PATTERN)) : texts;
+}
+
+function listDistinctValues(texts: string[]): string[] {
+  return uniq(texts.map((text) => text.trim()).filter(Boolean));
 }

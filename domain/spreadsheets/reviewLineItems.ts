@@ -7,13 +7,20 @@ import { getNumberKind, getNumberUnit, type NumberKind, readNumber } from './num
 import { reviewRows, type RowResult, type RowReview, validateRow } from './reviewRows';
 import type { Cell, SheetRow } from './sheet';
 import type { Table } from './table';
+import { convertToPercent, type TaxNotation } from './taxNotation';
 import { Decimal, type DecimalString } from '../decimal';
 import { LIMITS } from '../limits';
 import { getLineItemSchema, type LineItemDetails } from '../lineItem';
 import type { DecimalSeparator } from '../numberFormat';
+import { createIdentityKey } from '../textKeys';
 import { ERROR_CODES } from '../validation';
 
 type LineItemMapping = ColumnMapping<LineItemField>;
+
+export interface NumberNotation {
+  decimalSep: DecimalSeparator;
+  taxNotation: TaxNotation;
+}
 
 /** A price list has no quantities. Its rows are read with a quantity of 1, and the user chooses among them. */
 export function isPriceList(mapping: LineItemMapping): boolean {
@@ -28,38 +35,42 @@ export function detectLineItemSeparator(table: Table, mapping: LineItemMapping):
 export function reviewLineItems(
   table: Table,
   mapping: LineItemMapping,
-  decimalSep: DecimalSeparator,
+  notation: NumberNotation,
 ): RowReview<LineItemDetails, LineItemField> {
-  return reviewRows(table, (row) => readLineItem(row, mapping, decimalSep));
+  return reviewRows(table, (row) => readLineItem(row, mapping, notation));
 }
 
 function readLineItem(
   row: SheetRow,
   mapping: LineItemMapping,
-  decimalSep: DecimalSeparator,
+  { decimalSep, taxNotation }: NumberNotation,
 ): RowResult<LineItemDetails, LineItemField> {
   const priceField = hasAnyField(mapping, 'rate') ? 'rate' : 'lineTotal';
   const quantityCell = isPriceList(mapping) ? '1' : getFieldCell(row, mapping, 'quantity');
+  const quantityUnit = getNumberUnit(quantityCell);
+  const [unit = quantityUnit] = listFieldTexts(row, mapping, 'unit');
+  // "2 dozen" beside the unit "pcs" is not 2 pcs.
+  const hasConflictingUnits = quantityUnit !== '' && createIdentityKey(quantityUnit) !== createIdentityKey(unit);
 
   const quantity = readNumberOfKind(quantityCell, 'withUnit', decimalSep);
-  if (quantity === null) {
+  if (quantity === null || hasConflictingUnits) {
     return rejectNumber('quantity');
   }
   const price = readNumberOfKind(getFieldCell(row, mapping, priceField), 'money', decimalSep);
   if (price === null) {
     return rejectNumber(priceField);
   }
-  const taxPercent = readNumberOfKind(getFieldCell(row, mapping, 'taxPercent'), 'percent', decimalSep);
-  if (taxPercent === null) {
+  const tax = readNumberOfKind(getFieldCell(row, mapping, 'taxPercent'), 'percent', decimalSep);
+  if (tax === null) {
     return rejectNumber('taxPercent');
   }
 
   return validateRow(getLineItemSchema('.'), {
     description: uniq(listFieldTexts(row, mapping, 'description')).join(' – '),
     quantity,
-    unit: getNumberUnit(quantityCell) || (listFieldTexts(row, mapping, 'unit')[0] ?? ''),
+    unit,
     rate: priceField === 'rate' ? price : deriveRate(price, quantity),
-    taxPercent,
+    taxPercent: tax && convertToPercent(tax, taxNotation),
   });
 }
 

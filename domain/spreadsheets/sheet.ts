@@ -22,6 +22,13 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+/** A cell such as `1,250`, with its value under each reading. */
+export interface AmbiguousNumber<Reading extends string> {
+  rowNumber: number;
+  text: string;
+  values: Record<Reading, DecimalString>;
+}
+
 export function getCellText(cell: Cell = ''): string {
   return typeof cell === 'string' ? cell : cell.text;
 }

@@ -29,7 +29,7 @@ export interface Table {
 
 export function createTable(sheetRows: SheetRow[], headerRow: SheetRow | null): Table {
   const rows = listRowsBelow(sheetRows, headerRow);
-  const maxCellCount = headerRow?.cells.length ?? findUsualCellCount(rows.filter(({ cells }) => cells.length > 1));
+  const maxCellCount = headerRow?.cells.length ?? findUsualCellCount(rows);
 
   const columns = range(maxCellCount).map((index) => {
     const name = getCellText(headerRow?.cells[index]);
@@ -44,9 +44,10 @@ export function listRowsBelow(rows: SheetRow[], headerRow: SheetRow | null): She
   return headerRow ? rows.filter(({ rowNumber }) => rowNumber > headerRow.rowNumber) : rows;
 }
 
-/** Returns the most frequent number of cells in a row, and the larger one in a tie. */
+/** Returns the most frequent cell count among the rows that have several cells, and the larger one in a tie. */
 export function findUsualCellCount(rows: SheetRow[]): number {
-  const groupsFromWidest = Object.values(groupBy(rows, ({ cells }) => cells.length)).reverse();
+  const splitRows = rows.filter(({ cells }) => cells.length > 1);
+  const groupsFromWidest = Object.values(groupBy(splitRows, ({ cells }) => cells.length)).reverse();
   return maxBy(groupsFromWidest, 'length')?.[0]?.cells.length ?? 1;
 }
 

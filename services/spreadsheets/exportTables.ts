@@ -81,3 +81,7 @@ function buildTable<Source>(columns: ExportColumn<Source>[], sources: Source[]):
     rows: sources.map((source) => columns.map(([, getCell]) => getCell(source))),
   };
 }
+
+function createAmountCell(amount: DecimalString): CsvCell {
+  return { number: roundAmount(amount) };
+}

@@ -63,6 +63,7 @@ export const spreadsheets = {
   review: {
     rowCount_one: '1 row',
     rowCount_other: '{{count, number}} rows',
+    skippedCount: '{{count, number}} left out',
     startOver: 'Start over',
     sheet: 'Sheet',
     headerRow: 'Column names',
@@ -75,11 +76,9 @@ export const spreadsheets = {
     moreColumns_one: 'Show 1 more column',
     moreColumns_other: 'Show {{count}} more columns',
     unmapped: 'Not used',
-    inferred: 'These columns were matched by what they contain. Check them before you add.',
-    missingField: 'Tap the column that holds the {{field}}. Nothing can be added without it.',
-    filters: { accepted: 'To add', choices: 'Price list', existing: 'Already saved', skipped: 'Skipped' },
-    emptyTitle: 'Nothing to add',
-    emptyMessage: 'Every row was left out. The other lists say why.',
+    inferred: 'These columns are a best guess. Check them before you add.',
+    missingField: 'No column is set as {{field}}. Tap the one that holds it, or add it to the spreadsheet.',
+    filters: { accepted: 'Ready', existing: 'Existing', skipped: 'Skipped' },
   },
   skipReasons: {
     summary: 'This is a total or a footer.',
@@ -90,11 +89,13 @@ export const spreadsheets = {
     invalid: '{{field}}: {{message}}',
   },
   lineItems: {
-    separatorQuestion: 'What does {{text}} in row {{rowNumber}} mean?',
-    decimalPoint: 'Decimals follow a point, as in 1,234.50',
-    decimalComma: 'Decimals follow a comma, as in 1.234,50',
-    wholeNumber: '{{value}}, a whole number',
-    fractionalNumber: '{{value}}, with decimals',
+    numberQuestion: 'What does {{text}} in row {{rowNumber}} mean?',
+    readings: {
+      point: 'Decimals follow a point, as in 1,234.50',
+      comma: 'Decimals follow a comma, as in 1.234,50',
+      fraction: 'Tax is written as a fraction',
+      percent: 'Tax is written as a percent',
+    },
     searchPriceList: 'Search this price list',
     priceListHint: 'There are no quantities here. Tap + on the items you want.',
     mismatch_one:
@@ -102,6 +103,7 @@ export const spreadsheets = {
     mismatch_other:
       "In {{count, number}} rows, starting at row {{rowNumber}}, the line total isn't quantity × rate. Check for a discount or a price per pack.",
     foreignCurrency: "There are prices in {{mark}} here, and this order is in {{currency}}. They won't be converted.",
+    unusedTax: '“{{name}}” is not used, so these items have no tax. If it holds percents, set it to Tax %.',
     unfinished: {
       title: 'Leave out the other items?',
       message: 'What you started under “{{segment}}” has not been added and will be discarded.',
@@ -131,11 +133,10 @@ export const spreadsheets = {
     },
   },
   export: {
-    title: 'Export to spreadsheet',
-    kindTitle: 'What to export',
+    title: 'Export',
     rangeTitle: 'Order dates',
     range: '{{startDate}} to {{endDate}}, including canceled orders',
-    hint: 'A CSV file of {{businessName}} that opens in Excel, Numbers and Google Sheets.',
+    hint: 'The file covers {{businessName}} only. It opens in Excel, Numbers and Google Sheets.',
     submit: 'Export CSV',
     failed: 'Could not export',
     emptyTitle: 'Nothing to export',
