@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextButton } from '@/components/ui/TextButton';
 import { TAB_BAR_CLEARANCE } from '@/constants/designTokens';
 import { type Contact, CONTACT_KINDS, type ContactKind } from '@/domain/contact';
 
@@ -34,7 +35,7 @@ function ContactList({ kind }: { kind: ContactKind }): ReactElement {
 
   return (
     <>
-      <View className="flex-row gap-2 px-5 py-3">
+      <View className="flex-row gap-2 px-5 pb-1 pt-3">
         <SearchField {...searchFieldProps} className="flex-1" />
         <Button
           label={t('common.add')}
@@ -47,6 +48,14 @@ function ContactList({ kind }: { kind: ContactKind }): ReactElement {
         items={contacts}
         keyExtractor={(contact) => contact.id}
         renderRow={(contact) => <ContactRow contact={contact} onPress={() => openContact(contact)} />}
+        ListHeaderComponent={
+          <TextButton
+            label={t('spreadsheets.contacts.entry')}
+            icon="file-plus"
+            onPress={() => router.navigate({ pathname: '/import-contacts', params: { kind } })}
+            className="mb-1 self-start px-0.5"
+          />
+        }
         ListEmptyComponent={emptyState}
         paddingBottom={TAB_BAR_CLEARANCE}
       />

@@ -3,43 +3,39 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DraftContactRow } from '@/components/order-editor/DraftContactRow';
-import { ActionBar } from '@/components/ui/ActionBar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { closeScreen } from '@/components/ui/closeScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { KeyboardScrollView } from '@/components/ui/KeyboardScrollView';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatter } from '@/hooks/useFormatter';
+import type { LineItemDetails } from '@/domain/lineItem';
 import { useListPurchasedItemsQuery } from '@/store/purchasedItemApi';
 
+import { AddItemsBar } from './AddItemsBar';
 import { ReorderRow } from './ReorderRow';
-import { useLineItemAddition } from './useLineItemAddition';
 import { usePurchasedItemFilter } from './usePurchasedItemFilter';
-import { useReorderSelection } from './useReorderSelection';
+import type { useReorderSelection } from './useReorderSelection';
+
+interface ReorderListProps {
+  selection: ReturnType<typeof useReorderSelection>;
+  onAdd: (lineItems: LineItemDetails[]) => void;
+}
 
 /** What the draft's vendor has supplied before, with a quantity for each item to add. */
-export function ReorderList(): ReactElement {
+export function ReorderList({ selection, onAdd }: ReorderListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatter();
   const filter = usePurchasedItemFilter();
   const [searchText, setSearchText] = useState('');
   const query = useListPurchasedItemsQuery({ ...filter, searchText }, { skip: !filter.vendorId });
-  const selection = useReorderSelection();
-  const addLineItems = useLineItemAddition();
-  const { disableGuard } = useDiscardGuard(selection.inputs.size > 0);
 
   function addSelectedItems(): void {
     if (selection.firstInvalidInput) {
       // Searching for the item brings its row and its error into view.
       setSearchText(selection.firstInvalidInput.description);
-    } else if (addLineItems(selection.lineItems)) {
-      disableGuard();
-      closeScreen();
+    } else {
+      onAdd(selection.lineItems);
     }
   }
 
@@ -91,17 +87,7 @@ export function ReorderList(): ReactElement {
         ListEmptyComponent={renderEmptyState()}
         renderScrollComponent={KeyboardScrollView}
       />
-      <ActionBar>
-        <Button
-          label={t('lineItems.several.submit', {
-            count: selection.inputs.size,
-            amount: formatAmount(selection.subtotal, filter.currency),
-          })}
-          isDisabled={selection.inputs.size === 0}
-          onPress={addSelectedItems}
-          className="grow"
-        />
-      </ActionBar>
+      <AddItemsBar itemCount={selection.inputs.size} subtotal={selection.subtotal} onPress={addSelectedItems} />
     </>
   );
 }

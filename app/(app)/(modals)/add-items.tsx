@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReorderList } from '@/components/line-items/ReorderList';
+import { LineItemSources } from '@/components/line-items/LineItemSources';
 import { DraftGate } from '@/components/order-editor/DraftGate';
 import { StackScreen } from '@/components/ui/StackScreen';
 
@@ -11,7 +11,7 @@ export default function AddItemsScreen(): ReactElement {
   return (
     <DraftGate>
       <StackScreen title={t('lineItems.several.title')} isModal>
-        <ReorderList />
+        <LineItemSources />
       </StackScreen>
     </DraftGate>
   );
