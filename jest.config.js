@@ -36,7 +36,7 @@ const acceptanceProject = {
   transform: { '\\.mjs$': 'babel-jest' },
   // Loads the source that Metro loads. The worklets of the CommonJS build capture all of react-native.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  setupFilesAfterEnv: ['<rootDir>/test/setUpReactNative.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpReactNative.ts', '<rootDir>/test/setUpTextDecoding.ts'],
   transformIgnorePatterns,
 };
 
