@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LIMITS } from '@/domain/limits';
 import type { SkippedRow } from '@/domain/spreadsheets/reviewRows';
-import { listFilledTexts } from '@/domain/spreadsheets/sheet';
+import { formatRowPreview } from '@/domain/spreadsheets/sheet';
 
 import type { ImportField } from './ImportField';
 
@@ -25,7 +25,7 @@ export function SkippedRowView({ row }: { row: SkippedRow<ImportField> }): React
     <View accessible className="gap-1 px-4 py-3">
       <View className="flex-row items-start gap-3">
         <AppText weight="semibold" numberOfLines={2} className="flex-1">
-          {listFilledTexts(row).join(' · ')}
+          {formatRowPreview(row)}
         </AppText>
         <View className="rounded-full bg-track px-2 py-0.5">
           <AppText variant="micro" weight="semibold" color="foregroundMuted">

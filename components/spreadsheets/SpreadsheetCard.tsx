@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { OptionGroupProps } from '@/components/ui/Option';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { listFilledTexts } from '@/domain/spreadsheets/sheet';
+import { formatRowPreview } from '@/domain/spreadsheets/sheet';
 import { HEADER_SEARCH_ROW_COUNT } from '@/domain/spreadsheets/spreadsheetLimits';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
@@ -33,7 +33,7 @@ export function SpreadsheetCard<Field extends string>({
   const headerRowOptions = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => ({
     value: String(row.rowNumber),
     label: t('spreadsheets.review.row', { rowNumber: row.rowNumber }),
-    description: listFilledTexts(row).join(' · '),
+    description: formatRowPreview(row),
   }));
 
   return (

@@ -1,4 +1,4 @@
-import { type CellObject, read, SSF, type WorkSheet } from '@e965/xlsx';
+import { type CellObject, CFB, read, SSF, type WorkSheet } from '@e965/xlsx';
 import { Unzip, UnzipInflate } from 'fflate';
 
 import type { Cell, Sheet, SheetRow } from './sheet';
@@ -26,6 +26,8 @@ export function parseWorkbook(bytes: Uint8Array): Sheet[] {
   try {
     if (hasSignature(bytes, ZIP_SIGNATURE)) {
       checkUnpackedSize(bytes);
+    } else {
+      checkXlsVersion(bytes);
     }
     return readVisibleSheets(bytes, OVERFLOW_ROW_COUNT);
   } catch (error) {
@@ -35,6 +37,13 @@ export function parseWorkbook(bytes: Uint8Array): Sheet[] {
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/** Excel 95 names its stream `Book`. It stores text in a legacy code page, which would be read garbled. */
+function checkXlsVersion(bytes: Uint8Array): void {
+  if (CFB.find(CFB.read(bytes, { type: 'array' }), '/Book')) {
+    throw new SpreadsheetError('unreadableWorkbook');
+  }
 }
 
 /** Counts the inflated bytes, because an archive can declare any size. */

@@ -1,5 +1,8 @@
 import type { DecimalString } from '../decimal';
 
+/** More than the two lines that a list row shows. */
+const MAX_PREVIEW_LENGTH = 300;
+
 /** A cell that a workbook stores as a number, so that its value depends on no decimal separator. */
 interface NumericCell {
   /** As the workbook displays it, with the leading zeros of a postal code. */
@@ -35,4 +38,8 @@ export function getCellText(cell: Cell = ''): string {
 
 export function listFilledTexts({ cells }: SheetRow): string[] {
   return cells.filter(Boolean).map(getCellText);
+}
+
+export function formatRowPreview(row: SheetRow): string {
+  return listFilledTexts(row).join(' · ').slice(0, MAX_PREVIEW_LENGTH);
 }

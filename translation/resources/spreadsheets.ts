@@ -51,7 +51,7 @@ export const spreadsheets = {
     binary: "This file isn't a spreadsheet that Orderleaf can read. Choose a CSV or Excel (.xlsx) file.",
     undecodable: 'Some letters in this file can\'t be read. Save it as "CSV UTF-8" or .xlsx, then choose it again.',
     unreadableWorkbook:
-      "This file is damaged, has a password, or isn't a spreadsheet. Save it as .xlsx without a password, then choose it again.",
+      "This file is damaged, has a password, or is in a format that Orderleaf can't read. Save it as .xlsx without a password, then choose it again.",
     unmatchedQuote:
       'Row {{rowNumber}} has a quotation mark (") that is out of place or never closed. Correct it, or save the spreadsheet as .xlsx.',
     tooLarge: 'This spreadsheet is over {{megabytes}} MB. Split it into smaller ones.',

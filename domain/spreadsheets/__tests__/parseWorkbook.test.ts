@@ -88,6 +88,7 @@ describe('rejected workbooks', () => {
   it.each([
     ['unreadableWorkbook', 'a truncated file', () => buildQuote(['Tea', 1, 2]).subarray(0, 900)],
     ['unreadableWorkbook', 'another kind of archive', () => zipSync({ 'notes.txt': new Uint8Array(8) })],
+    ['unreadableWorkbook', 'Excel 95', () => buildWorkbook({ Quote: [['Tea', 1, 2]] }, { bookType: 'biff5' })],
     ['unpackedTooLarge', '41 MB unpacked', () => zipSync({ 'sheet1.xml': new Uint8Array(41 * 1024 * 1024) })],
     ['tooManyRows', '12,000 rows', () => buildQuote(...Array(12_000).fill(['Tea', 1, 2]))],
     ['empty', 'an empty sheet', () => buildWorkbook({ Quote: [] })],
