@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddItemsBar } from '@/components/line-items/AddItemsBar';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { sumDecimals } from '@/domain/decimal';
 import type { LineItemDetails } from '@/domain/lineItem';
 import { LINE_ITEM_TARGET } from '@/domain/spreadsheets/lineItemTarget';
@@ -28,6 +29,7 @@ interface LineItemReviewProps {
 
 export function LineItemReview({ spreadsheet, onAdd, onClose }: LineItemReviewProps): ReactElement {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const layout = useImportLayout(spreadsheet, LINE_ITEM_TARGET);
   const { table, mapping, missingField } = layout;
 
@@ -50,6 +52,20 @@ export function LineItemReview({ spreadsheet, onAdd, onClose }: LineItemReviewPr
       selection.setSearchText(selection.firstInvalidRow.value.description);
     } else {
       onAdd(lineItems);
+    }
+  }
+
+  async function confirmClose(): Promise<void> {
+    const answer = await requestConfirmation({
+      icon: 'rotate-ccw',
+      title: t('spreadsheets.lineItems.startOver.title'),
+      message: t('spreadsheets.lineItems.startOver.message'),
+      confirmLabel: t('common.discard.confirm'),
+      declineLabel: t('common.discard.decline'),
+      isDestructive: true,
+    });
+    if (answer === 'confirmed') {
+      onClose();
     }
   }
 
@@ -80,7 +96,7 @@ export function LineItemReview({ spreadsheet, onAdd, onClose }: LineItemReviewPr
         review={review}
         renderAcceptedRow={renderAcceptedRow}
         search={needsSelection ? { field: searchField, matchingRows: selection.matchingRows } : undefined}
-        onClose={onClose}
+        onClose={selection.selectedCount > 0 ? confirmClose : onClose}
       >
         <NumberQuestions questions={questions} />
         {review && notation && (

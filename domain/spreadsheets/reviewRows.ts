@@ -9,7 +9,7 @@ const TOTAL_LABEL_PATTERN = /^((sub|grand|net|order)[ -]?)?(totals?|sum|summe|ge
 /** The time of printing, with which an accounting report ends. */
 const REPORT_FOOTER_PATTERN = /\b20\d\d,? \d{1,2}:\d\d/;
 
-export type SkipReason<Field extends string> =
+type SkipReason<Field extends string> =
   | { type: 'summary' | 'repeatedHeader' | 'extraCells' | 'existing' | 'repeated' }
   | { type: 'invalid'; field: Field; errorCode: ValidationErrorCode };
 

@@ -107,6 +107,14 @@ describe('line item import', () => {
     expect(screen.queryByText('Green tea')).toBeNull();
   });
 
+  it('asks before starting over discards the chosen rows of a price list', async () => {
+    await pickFile(await openItemImport(), 'Item,Price\nCups,0.20');
+
+    await pressButtons('Add Cups', 'Start over', 'Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Add 1 item · $0.20' })).toBeEnabled();
+  });
+
   it('refuses more lines than an order can hold', async () => {
     await pickFile(await openItemImport(), `Item,Qty,Price\n${'Tea,1,1\n'.repeat(1001)}`);
 

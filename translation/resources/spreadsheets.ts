@@ -104,6 +104,10 @@ export const spreadsheets = {
       "In {{count, number}} rows, starting at row {{rowNumber}}, the line total isn't quantity × rate. Check for a discount or a price per pack.",
     foreignCurrency: "There are prices in {{mark}} here, and this order is in {{currency}}. They won't be converted.",
     unusedTax: '“{{name}}” is not used, so these items have no tax. If it holds percents, set it to Tax %.',
+    startOver: {
+      title: 'Start over?',
+      message: 'The items you chose from this price list have not been added.',
+    },
     unfinished: {
       title: 'Leave out the other items?',
       message: 'What you started under “{{segment}}” has not been added and will be discarded.',
