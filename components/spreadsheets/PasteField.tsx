@@ -24,8 +24,7 @@ export function PasteField({ text, onChangeText }: PasteFieldProps): ReactElemen
         placeholder={t('spreadsheets.source.pastePlaceholder')}
         value={text}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocusChange={setIsFocused}
         autoCorrect={false}
         multiline
         style={INPUT_STYLE}
