@@ -14,7 +14,10 @@ const transformIgnorePatterns = [`/node_modules/(?!${[...ESM_PACKAGES, ...REACT_
 
 const unitProject = {
   displayName: 'unit',
-  testMatch: ['<rootDir>/{database,documents,domain,plugins,services,store}/**/*.test.ts'],
+  testMatch: ['<rootDir>/{database,documents,domain,plugins,services}/**/*.test.ts'],
+  // Looking up a global through Jest's sandbox is slow, and the layout property tests call Math millions of times.
+  sandboxInjectedGlobals: ['Math'],
+  testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
   // The `@/` alias of tsconfig.json. The jest-expo presets derive the same mapping.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
@@ -32,7 +35,7 @@ const deviceProjects = ['ios', 'android'].map((platform) => ({
 const acceptanceProject = {
   displayName: 'acceptance',
   preset: 'jest-expo',
-  testMatch: ['<rootDir>/{components,test/acceptance}/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/test/acceptance/*.test.tsx'],
   transform: { '\\.mjs$': 'babel-jest' },
   // Loads the source that Metro loads. The worklets of the CommonJS build capture all of react-native.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

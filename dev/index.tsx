@@ -11,7 +11,6 @@ import { expoDocumentPicker } from '@/device/adapters/expoDocumentPicker';
 import { expoFontLoader } from '@/device/adapters/expoFontLoader';
 import { expoImagePicker } from '@/device/adapters/expoImagePicker';
 import { expoImageProcessor } from '@/device/adapters/expoImageProcessor';
-import { openExpoSqlConnection } from '@/device/adapters/openExpoSqlConnection';
 import type { DeviceComponents } from '@/device/DeviceComponents';
 import type { AppDependencies } from '@/services/AppDependencies';
 
@@ -23,11 +22,12 @@ import { browserShareSheet } from './adapters/browserShareSheet';
 import { BrowserSignaturePad } from './adapters/BrowserSignaturePad';
 import { browserViewCapture } from './adapters/browserViewCapture';
 import { createBrowserSnapshotStore } from './adapters/createBrowserSnapshotStore';
+import { openBrowserSqlConnection } from './adapters/openBrowserSqlConnection';
 import { applyConditions } from './applyConditions';
 import { getPreviewLocale, getPreviewTime, PREVIEW_OPTIONS } from './previewOptions';
 import { seedSampleData } from './sampleData/seedSampleData';
 
-const database = createSqliteDatabase(openExpoSqlConnection);
+const database = createSqliteDatabase(openBrowserSqlConnection);
 
 const browserDependencies: AppDependencies = {
   database,

@@ -50,7 +50,7 @@ export interface ImageElement extends Box {
   opacity: number;
 }
 
-export interface PathElement extends Box {
+interface PathElement extends Box {
   type: 'path';
   /** SVG path data, relative to the box. */
   pathData: string;

@@ -14,6 +14,4 @@ export const LIMITS = {
   attachmentCount: 10,
   attachmentMegabytes: 10,
   logoPixels: 512,
-  spreadsheetMegabytes: 5,
-  spreadsheetRowCount: 10_000,
 } as const;

@@ -10,7 +10,7 @@ import type { StoredFileUri } from './storedFile';
 export const ORDER_STATUSES = ['pending', 'delayed', 'completed', 'canceled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export type DiscountType = 'none' | 'percent' | 'amount';
+type DiscountType = 'none' | 'percent' | 'amount';
 
 /** What a document shows of an order. A draft may have no vendor yet. */
 export interface PrintableOrder {

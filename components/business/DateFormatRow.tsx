@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { DATE_FORMATS, type DateFormat, formatDate } from '@/domain/dates';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 
 interface DateFormatRowProps {
@@ -15,8 +13,6 @@ interface DateFormatRowProps {
 export function DateFormatRow({ dateFormat, onChange }: DateFormatRowProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const sheet = useDisclosure();
-  const title = t('business.formats.dateFormat');
   const options = DATE_FORMATS.map((value) => ({
     value,
     label: formatDate(today, value),
@@ -24,16 +20,12 @@ export function DateFormatRow({ dateFormat, onChange }: DateFormatRowProps): Rea
   }));
 
   return (
-    <>
-      <ListRow icon="calendar" title={title} value={formatDate(today, dateFormat)} onPress={sheet.open} />
-      <OptionSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={title}
-        options={options}
-        selectedValue={dateFormat}
-        onSelect={onChange}
-      />
-    </>
+    <OptionRow
+      icon="calendar"
+      title={t('business.formats.dateFormat')}
+      options={options}
+      selectedValue={dateFormat}
+      onSelect={onChange}
+    />
   );
 }

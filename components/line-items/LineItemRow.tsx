@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroupCell } from '@/components/ui/ListGroupCell';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import type { LineItem } from '@/domain/lineItem';
-import { calculateLineTotal } from '@/domain/totals';
 import { useActionMenu } from '@/hooks/useActionMenu';
-import { useFormatter } from '@/hooks/useFormatter';
 import { selectDraft } from '@/store/draftSelectors';
 import { draftActions } from '@/store/orderDraftSlice';
-import { useAppDispatch, useAppSelector, useDraftField } from '@/store/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 
+import { LineItemSummary } from './LineItemSummary';
 import { useLineItemRemoval } from './useLineItemRemoval';
 
 export const DRAG_DELAY_MS = 180;
@@ -26,34 +24,16 @@ interface LineItemRowProps {
 }
 
 export const LineItemRow = memo(function LineItemRow({ lineItem, index }: LineItemRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatAmount, formatPercent, formatQuantity, formatRate } = useFormatter();
-  const currency = useDraftField('currency');
-  const { id, description, quantity, unit, rate, taxPercent } = lineItem;
-
-  const calculation = `${formatQuantity(quantity, unit)} × ${formatRate(rate, currency)}`;
-  const taxSuffix = taxPercent === '0' ? '' : ` · ${t('lineItems.taxSuffix', { percent: formatPercent(taxPercent) })}`;
-
   return (
     <ListGroupCell isFirst={index === 0} isLast={false}>
       <View className="flex-row">
         <DragHandle lineItem={lineItem} index={index} />
         <Pressable
           role="button"
-          onPress={() => router.navigate({ pathname: '/line-item', params: { lineItemId: id } })}
-          className="flex-1 flex-row flex-wrap items-center gap-x-3 py-3 pr-4 active:opacity-60"
+          onPress={() => router.navigate({ pathname: '/line-item', params: { lineItemId: lineItem.id } })}
+          className="flex-1 py-3 pr-4 active:opacity-60"
         >
-          <View className="shrink grow basis-32">
-            <AppText weight="semibold" numberOfLines={2}>
-              {description}
-            </AppText>
-            <AppText variant="caption" color="foregroundMuted">
-              {calculation + taxSuffix}
-            </AppText>
-          </View>
-          <AppText variant="label" className="ml-auto shrink">
-            {formatAmount(calculateLineTotal(lineItem), currency)}
-          </AppText>
+          <LineItemSummary lineItem={lineItem} />
         </Pressable>
       </View>
     </ListGroupCell>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
-import { PageCarousel } from '@/components/document/PageCarousel';
 import { useOrderPages } from '@/components/document/documentHooks';
+import { PageCarousel } from '@/components/document/PageCarousel';
 import { useOrderActions } from '@/components/orders/useOrderActions';
 import { ReceivingSection } from '@/components/receiving/ReceivingSection';
 import { SendSheet } from '@/components/send/SendSheet';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOrderContent, useOrderPages } from '@/components/document/documentHooks';
 import { PageGallery } from '@/components/document/PageGallery';
 import { TemplateCarousel } from '@/components/document/TemplateCarousel';
-import { useOrderContent, useOrderPages } from '@/components/document/documentHooks';
 import { QuickEditSheet } from '@/components/line-items/QuickEditSheet';
 import { Button } from '@/components/ui/Button';
 import { COMPACT_SHEET_HEIGHT } from '@/components/ui/SheetModal';

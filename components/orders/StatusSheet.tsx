@@ -28,9 +28,6 @@ export function StatusSheet({ order, isOpen, onClose }: StatusSheetProps): React
   const datePicker = useDisclosure();
 
   async function selectStatus(status: OrderStatus): Promise<void> {
-    if (status === order.status) {
-      return;
-    }
     if (status !== 'pending' || !order.expectedDate || !isOverdue(order.expectedDate, today)) {
       return changeStatus({ status });
     }

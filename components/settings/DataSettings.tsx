@@ -22,6 +22,7 @@ export function DataSettings(): ReactElement {
           subtitle={status && formatBackupAge(status.lastBackupAt)}
           onPress={() => router.navigate('/backup')}
         />
+        <ListRow icon="grid" title={t('settings.export')} onPress={() => router.navigate('/export')} />
       </ListGroup>
     </Section>
   );

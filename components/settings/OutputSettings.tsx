@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { PAPER_SIZES } from '@/domain/settings';
-import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { useSettingsUpdate } from './useSettingsUpdate';
 
@@ -23,7 +21,6 @@ export function OutputSettings(): ReactElement {
   const { t } = useTranslation();
   const { business, settings } = useActiveBusiness();
   const update = useSettingsUpdate();
-  const paperSheet = useDisclosure();
 
   const paperOptions = PAPER_SIZES.map((value) => ({
     value,
@@ -46,21 +43,14 @@ export function OutputSettings(): ReactElement {
             onChange={(isOn) => update.run({ [name]: isOn })}
           />
         ))}
-        <ListRow
+        <OptionRow
           icon="file"
           title={t('settings.paperSize')}
-          value={t(`settings.paperSizes.${settings.paperSize}.name`)}
-          onPress={paperSheet.open}
+          options={paperOptions}
+          selectedValue={settings.paperSize}
+          onSelect={(paperSize) => update.run({ paperSize })}
         />
       </ListGroup>
-      <OptionSheet
-        isOpen={paperSheet.isOpen}
-        onClose={paperSheet.close}
-        title={t('settings.paperSize')}
-        options={paperOptions}
-        selectedValue={settings.paperSize}
-        onSelect={(paperSize) => update.run({ paperSize })}
-      />
     </Section>
   );
 }

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TemplateCarousel } from '@/components/document/TemplateCarousel';
 import { useOrderContent } from '@/components/document/documentHooks';
+import { TemplateCarousel } from '@/components/document/TemplateCarousel';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';

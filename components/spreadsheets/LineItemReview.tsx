@@ -1,7 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AddItemsBar } from '@/components/line-items/AddItemsBar';
+import { LineItemSummary } from '@/components/line-items/LineItemSummary';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
@@ -13,10 +15,10 @@ import type { AcceptedRow } from '@/domain/spreadsheets/reviewRows';
 import { calculateLineTotal } from '@/domain/totals';
 import type { NamedSpreadsheet } from '@/services/spreadsheets/pickSpreadsheet';
 
-import { ImportedLineItemRow, PriceListRow } from './ImportedLineItemRows';
 import { ImportReview } from './ImportReview';
 import { LineItemWarnings } from './LineItemWarnings';
 import { NumberQuestions } from './NumberQuestions';
+import { PriceListRow } from './PriceListRow';
 import { useImportLayout } from './useImportLayout';
 import { useNumberQuestions } from './useNumberQuestions';
 import { usePriceListSelection } from './usePriceListSelection';
@@ -77,7 +79,9 @@ export function LineItemReview({ spreadsheet, onAdd, onClose }: LineItemReviewPr
         onChange={(text) => selection.setQuantityText(row, text)}
       />
     ) : (
-      <ImportedLineItemRow lineItem={row.value} />
+      <View accessible className="px-4 py-3">
+        <LineItemSummary lineItem={row.value} />
+      </View>
     );
   }
 

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import type { OptionGroupProps } from '@/components/ui/Option';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { formatRowPreview } from '@/domain/spreadsheets/sheet';
 import { HEADER_SEARCH_ROW_COUNT } from '@/domain/spreadsheets/spreadsheetLimits';
-import { useDisclosure } from '@/hooks/useDisclosure';
 
 import type { EditableLayout } from './useImportLayout';
 
@@ -60,35 +58,5 @@ export function SpreadsheetCard<Field extends string>({
         onSelect={(value) => layout.selectHeaderRow(sheet.rows.find((row) => String(row.rowNumber) === value) ?? null)}
       />
     </ListGroup>
-  );
-}
-
-interface OptionRowProps extends OptionGroupProps<string, { description?: string }> {
-  title: string;
-  question?: string;
-}
-
-function OptionRow({ title, question = title, options, selectedValue, onSelect }: OptionRowProps): ReactElement {
-  const { isOpen, open, close } = useDisclosure();
-
-  // A selection resets the column mapping, so choosing the current option again must do nothing.
-  function selectOption(value: string): void {
-    if (value !== selectedValue) {
-      onSelect(value);
-    }
-  }
-
-  return (
-    <>
-      <ListRow title={title} value={options.find(({ value }) => value === selectedValue)?.label} onPress={open} />
-      <OptionSheet
-        title={question}
-        options={options}
-        selectedValue={selectedValue}
-        onSelect={selectOption}
-        isOpen={isOpen}
-        onClose={close}
-      />
-    </>
   );
 }

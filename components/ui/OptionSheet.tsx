@@ -13,7 +13,7 @@ interface OptionSheetProps<Value extends string>
   title: string;
 }
 
-/** A sheet that closes when one of its options is selected. */
+/** A sheet that closes when one of its options is selected. It calls `onSelect` only for a change. */
 export function OptionSheet<Value extends string>({
   options,
   selectedValue,
@@ -22,7 +22,9 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactElement {
   function selectOption(value: Value): void {
     sheetProps.onClose();
-    onSelect(value);
+    if (value !== selectedValue) {
+      onSelect(value);
+    }
   }
 
   return (

@@ -1,6 +1,6 @@
 import { createProxyServer } from 'httpxy';
 import { readFile } from 'node:fs/promises';
-import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import { Agent, createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { Socket } from 'node:net';
 import { json } from 'node:stream/consumers';
 import postcss from 'postcss';
@@ -16,7 +16,8 @@ const printRequestSchema = z.object({ html: z.string(), width: z.number(), heigh
 
 /** Serves the preview page and prints PDFs. Every other request goes to Metro. */
 export function createPreviewServer(): Server {
-  const proxy = createProxyServer({ target: `http://127.0.0.1:${METRO_PORT}` });
+  // A reused connection can fail when Metro closes it at the same moment, so each request gets its own.
+  const proxy = createProxyServer({ target: `http://127.0.0.1:${METRO_PORT}`, agent: new Agent({ keepAlive: false }) });
 
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     if (request.url === '/_print') {
@@ -36,6 +37,7 @@ export function createPreviewServer(): Server {
 
   const server = createServer((request, response) => {
     handleRequest(request, response).catch((error: unknown) => {
+      console.error(`Request failed: url=${request.url}`, error);
       response.statusCode = 500;
       response.end(String(error));
     });

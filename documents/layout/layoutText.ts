@@ -6,13 +6,9 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u2028\u2029]/;
 /** Matches when the first letter is Hebrew or Arabic, or belongs to a script encoded between them. */
 const RIGHT_TO_LEFT_PATTERN = /^\P{Letter}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
-export function getLineHeight(style: TextStyle): number {
-  return style.fontSize * LINE_HEIGHT_RATIO;
-}
-
 /** Wraps `text` to `width` and keeps its line breaks. */
 export function layoutText(text: string, style: TextStyle, width: number, alignment: TextAlignment = 'left'): Block {
-  const lineHeight = getLineHeight(style);
+  const lineHeight = style.fontSize * LINE_HEIGHT_RATIO;
   const elements: TextElement[] = [];
   let y = 0;
 

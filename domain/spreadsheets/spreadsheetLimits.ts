@@ -1,9 +1,7 @@
-import { LIMITS } from '../limits';
-
 export const SPREADSHEET_LIMITS = {
-  megabytes: LIMITS.spreadsheetMegabytes,
+  megabytes: 5,
   unpackedMegabytes: 40,
-  rowCount: LIMITS.spreadsheetRowCount,
+  rowCount: 10_000,
   columnCount: 500,
 } as const;
 

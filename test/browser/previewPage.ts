@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-export const PREVIEW_DATE = '2027-01-08';
+const PREVIEW_DATE = '2027-01-08';
 
 type UploadedFile = { name: string; mimeType: string; buffer: Buffer };
 

@@ -10,16 +10,18 @@ export async function openNodeSqlConnection(pathOrUri = ':memory:'): Promise<Sql
   return {
     executeScript: async (sql) => void database.exec(sql),
 
-    async execute<Row>(sql: string, parameters: SqlValue[] = []) {
-      const statement = database.prepare(sql);
-      if (statement.reader) {
-        return statement.all(parameters) as Row[];
-      }
-
-      statement.run(parameters);
-      return [];
-    },
+    execute: async <Row>(sql: string, parameters: SqlValue[] = []) =>
+      runStatement<Row>(database.prepare(sql), parameters),
 
     close: async () => void database.close(),
   };
+}
+
+export function runStatement<Row>(statement: Sqlite.Statement, parameters: SqlValue[]): Row[] {
+  if (statement.reader) {
+    return statement.all(parameters) as Row[];
+  }
+
+  statement.run(parameters);
+  return [];
 }

@@ -24,8 +24,6 @@ export const settings = {
     letter: { name: 'Letter', dimensions: '8.5 × 11 in' },
   },
   formats: 'Formats',
-  yourData: 'Your data',
-  backup: 'Back up and restore',
   export: 'Export to a spreadsheet',
   version: 'Orderleaf {{version}}',
 };

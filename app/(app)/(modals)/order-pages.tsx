@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { PageGallery } from '@/components/document/PageGallery';
 import { useOrderPages } from '@/components/document/documentHooks';
+import { PageGallery } from '@/components/document/PageGallery';
 import { OrderRecordLoader, type OrderRecordProps } from '@/components/order-detail/OrderRecordLoader';
 import { StackScreen } from '@/components/ui/StackScreen';
 

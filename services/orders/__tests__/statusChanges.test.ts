@@ -1,4 +1,3 @@
-/** @jest-environment ./test/TimeZoneEnvironment.js */
 import { formatDate } from '@/domain/dates';
 import { isCompletedOnTime } from '@/domain/orderStatus';
 import { buildBusiness, buildOrder } from '@/test/builders';

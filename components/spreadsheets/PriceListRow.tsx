@@ -1,37 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { useTaxSuffix } from '@/components/line-items/LineItemSummary';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { getLineItemSchema, type LineItemDetails } from '@/domain/lineItem';
-import { calculateLineTotal } from '@/domain/totals';
 import { findErrorCode } from '@/domain/validation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDraftField } from '@/store/storeHooks';
-
-export function ImportedLineItemRow({ lineItem }: { lineItem: LineItemDetails }): ReactElement {
-  const { formatAmount, formatQuantity, formatRate } = useFormatter();
-  const currency = useDraftField('currency');
-  const taxSuffix = useTaxSuffix(lineItem);
-
-  return (
-    <View accessible className="flex-row flex-wrap items-center gap-x-3 px-4 py-3">
-      <View className="shrink grow basis-32">
-        <AppText weight="semibold" numberOfLines={3}>
-          {lineItem.description}
-        </AppText>
-        <AppText variant="caption" color="foregroundMuted">
-          {`${formatQuantity(lineItem.quantity, lineItem.unit)} × ${formatRate(lineItem.rate, currency)}${taxSuffix}`}
-        </AppText>
-      </View>
-      <AppText variant="label" className="ml-auto shrink">
-        {formatAmount(calculateLineTotal(lineItem), currency)}
-      </AppText>
-    </View>
-  );
-}
 
 interface PriceListRowProps {
   lineItem: LineItemDetails;
@@ -58,10 +33,4 @@ export function PriceListRow({ lineItem, quantityText, onChange }: PriceListRowP
       onChange={onChange}
     />
   );
-}
-
-function useTaxSuffix({ taxPercent }: LineItemDetails): string {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  return taxPercent === '0' ? '' : ` · ${t('lineItems.taxSuffix', { percent: formatPercent(taxPercent) })}`;
 }
