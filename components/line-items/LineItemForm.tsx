@@ -14,6 +14,7 @@ import { useDraftField } from '@/store/storeHooks';
 
 import { ItemSuggestions } from './ItemSuggestions';
 import { LineItemActionBar } from './LineItemActionBar';
+import { PreviousTaxButton } from './PreviousTaxButton';
 import { RateChangeNotice } from './RateChangeNotice';
 
 const EMPTY_LINE_ITEM = { description: '', quantity: '1', unit: '', rate: '', taxPercent: '0' };
@@ -85,6 +86,9 @@ export function LineItemForm({ lineItemId, onAddAnother }: LineItemFormProps): R
             returnKeyType="done"
           />
         </FieldRow>
+        {!lineItem && input.taxPercent === '0' && (
+          <PreviousTaxButton onPress={(text) => form.setValue('taxPercent', text, { shouldDirty: true })} />
+        )}
         {rate !== undefined && <RateChangeNotice description={input.description} unit={input.unit} rate={rate} />}
       </ScreenScrollView>
       <LineItemActionBar form={form} lineItem={lineItem} quantity={quantity} rate={rate} onAddAnother={onAddAnother} />

@@ -21,14 +21,29 @@ export function ItemsHeader(): ReactElement {
   );
 }
 
-export function ItemsFooter(): ReactElement {
+interface ItemsFooterProps {
+  isCollapsed: boolean;
+  onExpand: () => void;
+}
+
+export function ItemsFooter({ isCollapsed, onExpand }: ItemsFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isEmpty = useDraftField('lineItems').length === 0;
+  const lineCount = useDraftField('lineItems').length;
   const errorCode = useDraftError('lineItems');
 
   return (
     <>
-      <ListGroupCell isFirst={isEmpty} isLast>
+      {isCollapsed && (
+        <ListGroupCell isFirst={false} isLast={false}>
+          <TextButton
+            label={t('lineItems.showAll', { lineCount })}
+            icon="chevron-down"
+            onPress={onExpand}
+            className="py-3.5"
+          />
+        </ListGroupCell>
+      )}
+      <ListGroupCell isFirst={lineCount === 0} isLast>
         <TextButton
           label={t('lineItems.add')}
           icon="plus"

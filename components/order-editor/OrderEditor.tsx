@@ -44,7 +44,7 @@ export function OrderEditor(): ReactElement {
       action={mode === 'edit' ? undefined : fullScreenAction}
     >
       {!isFullScreen && (
-        <View className="gap-3 px-5 pb-1 pt-4">
+        <View className="gap-3 px-5 pb-2 pt-4">
           <SegmentedControl
             options={[
               { value: 'edit', label: t('editor.editMode') },

@@ -23,6 +23,10 @@ import { VendorSection } from './VendorSection';
 
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN };
 
+/** A longer order shows only its first lines at first, so that the totals and the notes stay within reach. */
+const MAX_UNCOLLAPSED_LINE_COUNT = 30;
+const COLLAPSED_LINE_COUNT = 10;
+
 /** The line items are the rows of the one scrolling list; the other sections are its header and its footer. */
 export function OrderForm(): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,6 +34,8 @@ export function OrderForm(): ReactElement {
   const focusRequest = use(FieldFocusContext);
   const listRef = useRef<FlatList<LineItem>>(null);
   const [itemsOffset, setItemsOffset] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && lineItems.length > MAX_UNCOLLAPSED_LINE_COUNT;
 
   // The pan starts only after the drag handle's long press, so that it does not block scrolling or swipe-back.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
@@ -46,7 +52,7 @@ export function OrderForm(): ReactElement {
   return (
     <ReorderableList
       ref={listRef}
-      data={lineItems}
+      data={isCollapsed ? lineItems.slice(0, COLLAPSED_LINE_COUNT) : lineItems}
       keyExtractor={getLineItemKey}
       renderItem={renderLineItem}
       onReorder={(event) => dispatch(draftActions.moveLineItem(event))}
@@ -67,7 +73,7 @@ export function OrderForm(): ReactElement {
       }
       ListFooterComponent={
         <View className="gap-3">
-          <ItemsFooter />
+          <ItemsFooter isCollapsed={isCollapsed} onExpand={() => setIsExpanded(true)} />
           <TotalsSection />
           <NotesSection />
           <AttachmentsSection />

@@ -56,7 +56,9 @@ function layoutMonthTable(
         { header: labels.month, kind: 'text' },
         { header: `${labels.spendIn} ${currency}`, kind: 'amount' },
       ],
-      rows: months.map(({ month, spend }) => [formatMonth(month, 'full'), formatter.formatAmount(spend, currency)]),
+      rows: months
+        .filter(({ spend }) => spend !== '0')
+        .map(({ month, spend }) => [formatMonth(month, 'full'), formatter.formatAmount(spend, currency)]),
     },
     style.table,
     width,

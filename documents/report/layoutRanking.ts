@@ -8,6 +8,8 @@ import type { TableColumn } from '../table/Table';
 
 const BAR_SIZE = { width: 90, height: 6 };
 const BAR_GAP = 10;
+/** The first rows stay together, so that a ranking does not start with one row at the foot of a page. */
+const LEADING_ROW_COUNT = 5;
 
 type RankingCells = [name: string, detail: string, amount: string];
 
@@ -32,11 +34,13 @@ export function layoutRanking(
   const rows = entries.map(({ cells }, index) => [String(index + 1), ...cells]);
   const table = layoutTable({ columns, rows }, style.table, width - BAR_SIZE.width - BAR_GAP);
 
+  const rowBlocks = table.rows.map((row, index) =>
+    layoutColumns([row, layoutBar(entries[index]?.fraction ?? 0)], BAR_GAP, 'middle'),
+  );
+
   return {
     repeatedHeader: stackBlocks([heading, table.header], 4),
-    blocks: table.rows.map((row, index) =>
-      layoutColumns([row, layoutBar(entries[index]?.fraction ?? 0)], BAR_GAP, 'middle'),
-    ),
+    blocks: [stackBlocks(rowBlocks.slice(0, LEADING_ROW_COUNT)), ...rowBlocks.slice(LEADING_ROW_COUNT)],
   };
 }
 

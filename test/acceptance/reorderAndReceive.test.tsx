@@ -72,6 +72,14 @@ describe('reordering', () => {
     expect(screen.getByText('You last paid $34.20 on 12/28/2026. This is 10% more.')).toBeOnTheScreen();
   });
 
+  it("applies the previous line's tax in one tap", async () => {
+    await startEditor({ lineItems: [oatMilk] });
+
+    await pressButtons('Add item', 'Use 7% tax, like the last item');
+
+    expect(screen.getByLabelText('Tax %')).toHaveDisplayValue('7');
+  });
+
   it('starts a stepper at the last quantity ordered', async () => {
     await startEditor({}, seed);
 

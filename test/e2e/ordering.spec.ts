@@ -69,6 +69,17 @@ test('reorders lines by dragging', async ({ page }) => {
   await expect(getControl(page, /^Move or remove/)).toHaveAccessibleName(/Grinder/);
 });
 
+test('shows every line of a long order on request', async ({ page }) => {
+  await openPreview(page, { data: 'generated', orders: '1', lines: '40' });
+  await pressButtons(page, /PO-0001/, 'Edit');
+  const dragHandles = page.getByRole('button', { name: /^Move or remove/ });
+  await expect(dragHandles).toHaveCount(10);
+
+  await pressButtons(page, 'Show all 40 items');
+
+  await expect(dragHandles.nth(20)).toBeAttached();
+});
+
 test('loads older orders while the list scrolls', async ({ page }) => {
   await openPreview(page, { data: 'generated', orders: '100' });
   await getControl(page, /PO-0100/).hover();

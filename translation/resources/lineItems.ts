@@ -12,6 +12,8 @@ export const lineItems = {
   rate: 'Rate',
   taxPercent: 'Tax %',
   taxSuffix: '{{percent}} tax',
+  usePreviousTax: 'Use {{percent}} tax, like the last item',
+  showAll: 'Show all {{lineCount, number}} items',
   lineTotal: 'Line total',
   arrange: 'Move or remove {{description}}',
   position: 'Item {{lineNumber}}',
