@@ -46,7 +46,7 @@ export function OrderSummaryCard({ order }: { order: PurchaseOrder }): ReactElem
           role="button"
           aria-label={`${t('orders.actions.changeStatus')}, ${t(`orders.status.${order.status}`)}`}
           onPress={statusSheet.open}
-          className="active:opacity-70"
+          className="grow active:opacity-70"
         >
           <StatusChip status={order.status} isControl />
         </Pressable>
@@ -57,7 +57,7 @@ export function OrderSummaryCard({ order }: { order: PurchaseOrder }): ReactElem
             variant="outline"
             isCompact
             onPress={() => router.navigate({ pathname: '/receive-items', params: { orderId: order.id } })}
-            className="bg-surface"
+            className="grow bg-surface"
           />
         )}
       </CardFooter>

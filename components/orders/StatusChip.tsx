@@ -30,7 +30,7 @@ export function StatusChip({ status, isControl = false }: StatusChipProps): Reac
     <View
       className={clsx(
         'flex-row items-center rounded-full',
-        isControl ? 'min-h-11 gap-1.5 px-3' : 'gap-1 px-2.5 py-[3px]',
+        isControl ? 'min-h-11 justify-center gap-1 px-2' : 'gap-1 px-2.5 py-[3px]',
       )}
       style={{ backgroundColor: colors[`${status}Fill`] }}
     >

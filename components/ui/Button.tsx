@@ -47,7 +47,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2 rounded-full border py-2 active:opacity-70',
-        isCompact ? 'min-h-11 px-4' : 'min-h-[50px] px-5',
+        isCompact ? 'min-h-11 px-3.5' : 'min-h-[50px] px-5',
         isDisabled && 'opacity-40',
         containerClass,
         className,

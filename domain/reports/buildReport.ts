@@ -1,13 +1,17 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 
 import type { DateRange } from '../dates';
 import { type DecimalString, sumDecimals } from '../decimal';
 import { calculateVendorFigures, groupSpendByCurrency, sumTotals } from './calculateVendorFigures';
 import { getMonth, listMonths } from './dateRanges';
-import type { CurrencyReport, ItemGroup, MonthSpend, Report, ReportOrder, VendorSpend } from './report';
+import type { ItemFigures, ItemGroup, MonthSpend, Report, ReportOrder, VendorSpend } from './report';
 
 const TOP_ITEM_COUNT = 15;
+/** Drops the rounding error of a floating-point sum, so that items with equal sums keep their order. */
+const RANKING_DIGIT_COUNT = 12;
 
 export interface ReportSource {
   range: DateRange;
@@ -36,13 +40,18 @@ export function buildReport({ range, orders, itemGroups, vendors }: ReportSource
     .sort(
       ([firstCode, first], [secondCode, second]) => second.length - first.length || firstCode.localeCompare(secondCode),
     )
-    .map(([currency, currencyOrders]) => ({
-      currency,
-      spend: sumTotals(currencyOrders),
-      months: listMonthSpend(currencyOrders, range),
-      vendors: sortDescending(listVendorSpend(currency), (vendor) => vendor.spend),
-      topItems: rankItems(itemGroups.filter((group) => group.currency === currency)),
-    }));
+    .map(([currency, currencyOrders]) => {
+      const months = listMonthSpend(currencyOrders, range);
+      const groups = itemGroups.filter((group) => group.currency === currency);
+
+      return {
+        currency,
+        spend: sumDecimals(months.map((month) => month.spend)),
+        months,
+        vendors: orderBy(listVendorSpend(currency), (vendor) => Number(vendor.spend), 'desc'),
+        topItems: { spend: listTopItems(groups, 'lineTotals'), quantity: listTopItems(groups, 'quantities') },
+      };
+    });
 
   return {
     range,
@@ -57,25 +66,18 @@ function listMonthSpend(orders: ReportOrder[], range: DateRange): MonthSpend[] {
   return listMonths(range).map((month) => ({ month, spend: sumTotals(ordersByMonth[month] ?? []) }));
 }
 
-function rankItems(groups: ItemGroup[]): CurrencyReport['topItems'] {
-  const items = groups.map(({ itemKey, description, unit, quantities, lineTotals }) => ({
-    itemKey,
-    description,
-    unit,
-    quantity: sumDecimals(quantities),
-    spend: sumDecimals(lineTotals),
-  }));
+/** Ranks by floating-point sums, so that only the top items need the slower, exact sums that are displayed. */
+function listTopItems(groups: ItemGroup[], measuredValues: 'lineTotals' | 'quantities'): ItemFigures[] {
+  const estimateSum = (group: ItemGroup): number =>
+    Number(sumBy(group[measuredValues], Number).toPrecision(RANKING_DIGIT_COUNT));
 
-  return {
-    spend: sortDescending(items, (item) => item.spend).slice(0, TOP_ITEM_COUNT),
-    quantity: sortDescending(items, (item) => item.quantity).slice(0, TOP_ITEM_COUNT),
-  };
-}
-
-/** Compares floats, which is faster and differs only beyond 15 digits. Entries with equal values keep their order. */
-function sortDescending<Entry>(entries: Entry[], getValue: (entry: Entry) => DecimalString): Entry[] {
-  return entries
-    .map((entry) => ({ entry, value: Number(getValue(entry)) }))
-    .sort((first, second) => second.value - first.value)
-    .map(({ entry }) => entry);
+  return orderBy(groups, estimateSum, 'desc')
+    .slice(0, TOP_ITEM_COUNT)
+    .map(({ itemKey, description, unit, quantities, lineTotals }) => ({
+      itemKey,
+      description,
+      unit,
+      quantity: sumDecimals(quantities),
+      spend: sumDecimals(lineTotals),
+    }));
 }

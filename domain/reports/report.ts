@@ -48,7 +48,7 @@ export interface VendorSpend extends Pick<VendorFigures, 'onTimeRate'> {
   spend: DecimalString;
 }
 
-interface ItemFigures extends Pick<ItemGroup, 'itemKey' | 'description' | 'unit'> {
+export interface ItemFigures extends Pick<ItemGroup, 'itemKey' | 'description' | 'unit'> {
   quantity: DecimalString;
   /** Before discount, tax and shipping. */
   spend: DecimalString;

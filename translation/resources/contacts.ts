@@ -16,7 +16,6 @@ export const contacts = {
     emptyMessage: 'Add the businesses you buy from, then pick them in any order.',
   },
   recipient: {
-    singular: 'Recipient',
     plural: 'Recipients',
     search: 'Search recipients',
     add: 'Add recipient',
