@@ -6,13 +6,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import type { Contact } from '@/domain/contact';
+import { formatAmount, type NumberFormat } from '@/domain/numberFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGetVendorFiguresQuery } from '@/store/reportApi';
 
 export function VendorStatistics({ vendor }: { vendor: Contact }): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber, formatPercent } = useFormatter();
+  const { business } = useActiveBusiness();
+  const { formatNumber, formatPercent } = useFormatter();
   const query = useGetVendorFiguresQuery({ businessId: vendor.businessId, vendorId: vendor.id });
 
   if (!query.currentData) {
@@ -25,10 +28,10 @@ export function VendorStatistics({ vendor }: { vendor: Contact }): ReactElement 
   }
 
   const { orderCount, onTimeRate, spendByCurrency } = query.currentData;
-  const amounts = Object.entries(spendByCurrency).map(([currency, spend], _index, entries) =>
-    // Currencies can share a symbol, so each amount names its code when there are several.
-    entries.length > 1 ? `${formatAmount(spend, currency)} · ${currency}` : formatAmount(spend, currency),
-  );
+  const spendEntries = Object.entries(spendByCurrency);
+  // Currencies can share a symbol, so each amount shows its code when there are several.
+  const format: NumberFormat = spendEntries.length > 1 ? { ...business, currencyFormat: 'code_before' } : business;
+  const amounts = spendEntries.map(([currency, spend]) => formatAmount(spend, currency, format));
 
   return (
     <View className="flex-row flex-wrap gap-3">

@@ -22,43 +22,46 @@ export function AttachmentsSection(): ReactElement {
   const hasAttachments = attachments.length > 0;
   const addLabel = t('orderFiles.attachments.add');
 
+  // The notices come first, because the section's title can be the last thing on the screen.
   return (
-    <Section
-      title={t('orderFiles.attachments.titleWithCount', {
-        attachmentCount: attachments.length,
-        maxCount: LIMITS.attachmentCount,
-      })}
-      action={
-        hasAttachments && (
-          <TextButton
-            label={t('common.add')}
-            accessibilityLabel={addLabel}
-            isLoading={isRunning}
-            onPress={chooseSource}
-          />
-        )
-      }
-    >
+    <>
       {isPermissionDenied && (
         <PermissionNotice message={t('orderFiles.attachments.denied')} onSettingsOpened={clearMessages} />
       )}
       {refusalMessages.length > 0 && <Notice isError message={refusalMessages.join('\n')} onDismiss={clearMessages} />}
-      {hasAttachments ? (
-        <AttachmentList
-          attachments={attachments}
-          onRemove={(attachmentId) => dispatch(draftActions.removeAttachment(attachmentId))}
-        />
-      ) : (
-        <Card>
-          <ListRow
-            icon="paperclip"
-            title={addLabel}
-            subtitle={t('orderFiles.attachments.hint', { maxMegabytes: LIMITS.attachmentMegabytes })}
-            isLoading={isRunning}
-            onPress={chooseSource}
+      <Section
+        title={t('orderFiles.attachments.titleWithCount', {
+          attachmentCount: attachments.length,
+          maxCount: LIMITS.attachmentCount,
+        })}
+        action={
+          hasAttachments && (
+            <TextButton
+              label={t('common.add')}
+              accessibilityLabel={addLabel}
+              isLoading={isRunning}
+              onPress={chooseSource}
+            />
+          )
+        }
+      >
+        {hasAttachments ? (
+          <AttachmentList
+            attachments={attachments}
+            onRemove={(attachmentId) => dispatch(draftActions.removeAttachment(attachmentId))}
           />
-        </Card>
-      )}
-    </Section>
+        ) : (
+          <Card>
+            <ListRow
+              icon="paperclip"
+              title={addLabel}
+              subtitle={t('orderFiles.attachments.hint', { maxMegabytes: LIMITS.attachmentMegabytes })}
+              isLoading={isRunning}
+              onPress={chooseSource}
+            />
+          </Card>
+        )}
+      </Section>
+    </>
   );
 }

@@ -50,7 +50,7 @@ export function SendSheet({ record, pages, sending, isOpen, onClose }: SendSheet
         <ListRow
           icon="mail"
           title={t('send.email')}
-          subtitle={hasEmail ? t('send.emailRecipientHint', { email: vendorEmail }) : t('send.emailHint')}
+          subtitle={hasEmail ? vendorEmail : t('send.emailHint')}
           isDisabled={!hasEmail}
           isLoading={emailPdf.isRunning}
           onPress={emailPdf.run}

@@ -17,7 +17,7 @@ const TABS = [
 ] as const;
 
 const MIN_BOTTOM_PADDING = 8;
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.08;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();

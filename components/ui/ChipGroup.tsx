@@ -18,7 +18,7 @@ export function ChipGroup<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-5"
+      contentContainerClassName="gap-1.5 px-5"
     >
       {options.map(({ value, label, badge }) => (
         <Chip
@@ -53,7 +53,7 @@ function Chip({ label, badge, isSelected, onPress }: ChipProps): ReactElement {
     >
       <View
         className={clsx(
-          'min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3',
           isSelected ? 'border-accent bg-accent' : 'border-divider bg-surface',
         )}
       >

@@ -19,7 +19,7 @@ export function StepperRow({ caption, errorCode, children, ...stepperProps }: St
     <View className="gap-2 px-4 py-3">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="shrink grow basis-28">
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={3}>
             {name}
           </AppText>
           <AppText variant="caption" color="foregroundMuted">

@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
 import type { DateRange } from '../dates';
-import { type DecimalString, sumDecimals } from '../decimal';
+import { sumDecimals } from '../decimal';
 import { calculateVendorFigures, groupSpendByCurrency, sumTotals } from './calculateVendorFigures';
 import { getMonth, listMonths } from './dateRanges';
 import type { ItemFigures, ItemGroup, MonthSpend, Report, ReportOrder, VendorSpend } from './report';

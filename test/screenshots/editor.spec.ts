@@ -25,6 +25,7 @@ captureScenes([
   { name: 'editor-discount-type', dataSets, ...createEditorScene([/^Discount type/]) },
   { name: 'editor-discard', dataSets, ...createEditorScene(['Remove recipient', 'Close']) },
   { name: 'editor-signature', dataSets, ...createEditorScene(['Sign again']) },
+  { name: 'editor-save-failed', condition: 'disk-full', dataSets, ...createEditorScene(['Save']) },
   {
     name: 'editor-attachment-refused',
     dataSets,

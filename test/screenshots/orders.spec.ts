@@ -32,6 +32,12 @@ captureScenes([
     },
   },
   { name: 'detail-delete', path: '/orders/order-1', prepare: (page) => pressButtons(page, 'Delete order') },
+  {
+    name: 'receive-delete',
+    path: '/orders/order-2',
+    dataSets,
+    prepare: (page) => pressButtons(page, /^Delete delivery/),
+  },
   { name: 'send', path: '/orders/order-1', prepare: (page) => pressButtons(page, 'Send') },
   { name: 'send-without-email', path: '/orders/order-5', dataSets, prepare: (page) => pressButtons(page, 'Send') },
   {

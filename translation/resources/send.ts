@@ -5,7 +5,6 @@ export const send = {
   pageCount_other: '{{count}} pages',
   email: 'Email',
   emailHint: 'With the PDF attached',
-  emailRecipientHint: 'To {{email}}, with the PDF',
   emailMissing: 'This vendor has no email address.',
   addEmail: 'Add email',
   sharePdf: 'Share PDF',
