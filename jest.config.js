@@ -15,8 +15,6 @@ const transformIgnorePatterns = [`/node_modules/(?!${[...ESM_PACKAGES, ...REACT_
 const unitProject = {
   displayName: 'unit',
   testMatch: ['<rootDir>/{database,documents,domain,plugins,services}/**/*.test.ts'],
-  // Looking up a global through Jest's sandbox is slow, and the layout property tests call Math millions of times.
-  sandboxInjectedGlobals: ['Math'],
   testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
   // The `@/` alias of tsconfig.json. The jest-expo presets derive the same mapping.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -48,4 +46,6 @@ module.exports = {
   projects: [unitProject, ...deviceProjects, acceptanceProject],
   // The first test of an acceptance file transforms every route when the cache is empty.
   testTimeout: 240_000,
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
 };

@@ -37,7 +37,6 @@ export function createPreviewServer(): Server {
 
   const server = createServer((request, response) => {
     handleRequest(request, response).catch((error: unknown) => {
-      console.error(`Request failed: url=${request.url}`, error);
       response.statusCode = 500;
       response.end(String(error));
     });

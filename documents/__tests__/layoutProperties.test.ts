@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import countBy from 'lodash/countBy';
+import memoize from 'lodash/memoize';
 
 import { LIMITS } from '@/domain/limits';
 import { PAPER_SIZES, TEMPLATE_IDS } from '@/domain/settings';
@@ -45,9 +47,9 @@ const INPUTS = [
   ...fc.sample(createInputArbitrary(mostLines), { ...PROPERTY_OPTIONS, numRuns: 1 }),
 ];
 
-function layoutInput(input, templateId) {
-  return buildPages({ ...input, order: { ...input.order, templateId } });
-}
+const layoutInputs = memoize((templateId) =>
+  INPUTS.map((input) => buildPages({ ...input, order: { ...input.order, templateId } })),
+);
 
 function getInkBox({ x, y, width, height, text, style, alignment }) {
   const inkWidth = measureText(text, style);
@@ -64,10 +66,12 @@ function listContentBoxes(page) {
   return [...listTextElements(page).map(getInkBox), ...listImageElements(page)];
 }
 
+function startsBeforeEnd(box, otherBox) {
+  return box.y + TOLERANCE < otherBox.y + otherBox.height && box.x + TOLERANCE < otherBox.x + otherBox.width;
+}
+
 function areOverlapping(first, second) {
-  const overlapWidth = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const overlapHeight = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return overlapWidth > TOLERANCE && overlapHeight > TOLERANCE;
+  return startsBeforeEnd(first, second) && startsBeforeEnd(second, first);
 }
 
 function joinWithoutWhitespace(texts) {
@@ -82,18 +86,18 @@ function readDescriptionColumn(page) {
     .map(({ text }) => text);
 }
 
-/** The sorted characters of the document, without the column headers and the footers that each page repeats. */
-function listContentCharacters(pages) {
+/** Counts each character of the document, without the column headers and the footers that each page repeats. */
+function countContentCharacters(pages) {
   const texts = pages.flatMap((page) => {
     const elements = listTextElements(page).slice(0, -FOOTER_ELEMENT_COUNT);
     const header = elements.find(({ text }) => text === 'DESCRIPTION');
     return elements.filter(({ y, text }) => y !== header?.y && text !== 'FROM').map(({ text }) => text.toUpperCase());
   });
-  return [...joinWithoutWhitespace(texts)].sort().join('');
+  return countBy([...joinWithoutWhitespace(texts)]);
 }
 
 describe.each(TEMPLATE_IDS)('the %s template, for random orders up to the limits', (templateId) => {
-  const documents = INPUTS.map((input) => layoutInput(input, templateId));
+  const documents = layoutInputs(templateId);
 
   it('prints every description once and whole', () => {
     const printedTexts = documents.map((pages) => joinWithoutWhitespace(pages.flatMap(readDescriptionColumn)));
@@ -141,7 +145,7 @@ describe.each(TEMPLATE_IDS)('the %s template, for random orders up to the limits
 });
 
 it.each(['modern', 'compact'])('prints the same content in the %s template as in classic', (templateId) => {
-  const listContents = (id) => INPUTS.map((input) => listContentCharacters(layoutInput(input, id)));
+  const listContents = (id) => layoutInputs(id).map(countContentCharacters);
 
   expect(listContents(templateId)).toEqual(listContents('classic'));
 });

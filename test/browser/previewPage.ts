@@ -40,7 +40,11 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
 }
 
 /** Presses the button that opens a picker, and picks `files`. */
-export async function pickFiles(page: Page, buttonName: string | RegExp, files: UploadedFile[]): Promise<void> {
+export async function pickFiles(
+  page: Page,
+  buttonName: string | RegExp,
+  files: UploadedFile[] | string[],
+): Promise<void> {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButtons(page, buttonName)]);
   await fileChooser.setFiles(files);
 }
