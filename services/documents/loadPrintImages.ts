@@ -55,18 +55,24 @@ async function downscalePhoto(
   photo: StoredImage,
 ): Promise<string | null> {
   const encodings = /png|gif|webp/.test(photo.mimeType) ? [...PNG_ENCODINGS, ...JPEG_ENCODINGS] : JPEG_ENCODINGS;
+  const encodedUris: string[] = [];
 
-  for (const encoding of encodings) {
-    const encodedUri = await imageProcessor.encodeImage(fileStore.getDocumentUri(photo.fileUri), encoding);
-    const sizeBytes = (await fileStore.getSizeBytes(encodedUri)) ?? 0;
-    const base64 = sizeBytes <= MAX_IMAGE_SIZE_BYTES ? await fileStore.readBase64(encodedUri) : null;
-    await fileStore.deleteFile(encodedUri);
+  try {
+    for (const encoding of encodings) {
+      // Later attempts start from the first result, so that the full-size photo is decoded only once.
+      const sourceUri = encodedUris[0] ?? fileStore.getDocumentUri(photo.fileUri);
+      const encodedUri = await imageProcessor.encodeImage(sourceUri, encoding);
+      encodedUris.push(encodedUri);
 
-    if (base64) {
-      return `data:image/${encoding.format};base64,${base64}`;
+      const sizeBytes = (await fileStore.getSizeBytes(encodedUri)) ?? 0;
+      if (sizeBytes <= MAX_IMAGE_SIZE_BYTES) {
+        return `data:image/${encoding.format};base64,${await fileStore.readBase64(encodedUri)}`;
+      }
     }
+    return null;
+  } finally {
+    await Promise.allSettled(encodedUris.map((encodedUri) => fileStore.deleteFile(encodedUri)));
   }
-  return null;
 }
 
 function rethrowIfStorageFull(error: unknown): null {
