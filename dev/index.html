@@ -49,11 +49,12 @@
   <body>
     <div id="root"></div>
     <script>
-      const isProduction = new URLSearchParams(location.search).get('bundle') === 'production';
+      const bundleName = new URLSearchParams(location.search).get('bundle');
+      const isProduction = bundleName === 'production' || bundleName === 'minified';
       const bundleOptions = new URLSearchParams({
         platform: 'web',
         dev: !isProduction,
-        minify: isProduction,
+        minify: bundleName === 'minified',
         hot: false,
         lazy: true,
         'transform.engine': 'hermes',
