@@ -36,7 +36,7 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
   const { capturePage, offscreenView } = usePageCapture();
   const { database, mailComposer, shareSheet } = dependencies;
 
-  // The screen may not yet show a change that was saved a moment ago, so each export reads the stored order.
+  // The screen may not yet show a change that was saved a moment ago, so each PDF is built from the stored order.
   const readOrder = (): Promise<PurchaseOrder> => database.read((repositories) => getOrder(repositories, order.id));
   const createPdf = async (): Promise<SharedFile> => exportOrderPdf(dependencies, await readOrder(), profile);
 
@@ -63,9 +63,10 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
       return offerSharing();
     }
 
-    const { uri } = await createPdf();
+    const storedOrder = await readOrder();
+    const { uri } = await exportOrderPdf(dependencies, storedOrder, profile);
     const message = {
-      ...buildOrderMessage(await readOrder(), profile.business),
+      ...buildOrderMessage(storedOrder, profile.business),
       recipient: vendorEmail,
       attachmentUris: [uri],
     };
