@@ -1,6 +1,8 @@
-import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import { createListenerMiddleware, type Dispatch, type Middleware } from '@reduxjs/toolkit';
+import debounce from 'lodash/debounce';
 
 import { listOrderFileUris } from '@/domain/order';
+import type { OrderDraft } from '@/domain/orderDraft';
 import type { AppDependencies } from '@/services/AppDependencies';
 import { deleteUnsavedFiles } from '@/services/drafts/discardDraft';
 
@@ -13,23 +15,23 @@ const PERSIST_DELAY_MS = 200;
 export function createDraftMiddleware(dependencies: AppDependencies): Middleware<object, DraftRootState> {
   const { startListening, middleware } = createListenerMiddleware<DraftRootState>();
 
+  const persistDraft = debounce(async (draft: OrderDraft | null, dispatch: Dispatch) => {
+    const write = dependencies.database.runInTransaction(({ drafts }) => (draft ? drafts.save(draft) : drafts.clear()));
+    const [result] = await Promise.allSettled([write]);
+    dispatch(draftActions.setPersistenceFailed(result.status === 'rejected'));
+  }, PERSIST_DELAY_MS);
+
   startListening({
     // Closing is no change: the editor also unmounts when Android destroys the activity, and the draft must survive that.
     predicate: (_action, state, previousState) =>
       state.orderDraft.draft !== null && selectUnsavedDraft(state) !== selectUnsavedDraft(previousState),
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
-      const draft = selectUnsavedDraft(getState());
+    effect: (_action, { dispatch, getState }) => void persistDraft(selectUnsavedDraft(getState()), dispatch),
+  });
 
-      // Debounces the writes while the user types.
-      cancelActiveListeners();
-      await delay(PERSIST_DELAY_MS);
-
-      const write = dependencies.database.runInTransaction(({ drafts }) =>
-        draft ? drafts.save(draft) : drafts.clear(),
-      );
-      const [result] = await Promise.allSettled([write]);
-      dispatch(draftActions.setPersistenceFailed(result.status === 'rejected'));
-    },
+  startListening({
+    // The save's transaction clears the stored draft. A pending write must run before it, or it stores the draft again.
+    actionCreator: draftActions.recordSaveAttempt,
+    effect: () => void persistDraft.flush(),
   });
 
   startListening({

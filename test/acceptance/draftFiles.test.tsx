@@ -1,8 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildAttachment, buildOrder } from '../builders';
 import { readOrders, readSettings } from '../seedDependencies';
 import { fillFields, pressButtons, restartApp, selectMenuOption, startApp, startEditor } from './appDriver';
+import { lockDatabase } from './lockDatabase';
 
 async function attachFile(dependencies, sizeBytes = 2048) {
   const file = { uri: 'content://quote', name: 'Quote 2291.pdf', mimeType: 'application/pdf', sizeBytes };
@@ -166,5 +167,16 @@ describe('draft recovery', () => {
     await restartApp(dependencies);
 
     expect(screen.queryByText('Continue your order?')).not.toBeOnTheScreen();
+  });
+
+  it('stores no draft after a slow save that directly follows an edit', async () => {
+    const { database } = await startEditor();
+    const unlockDatabase = lockDatabase(database);
+    fireEvent.changeText(screen.getByLabelText('Notes'), 'Call on arrival');
+    await pressButtons('Save');
+
+    unlockDatabase();
+
+    expect(await act(() => database.read(({ drafts }) => drafts.find()))).toBeNull();
   });
 });
