@@ -1,24 +1,23 @@
-import { buildOrderContent, type OrderDocumentInput } from '@/documents/order/buildOrderContent';
-import { layoutOrderPages } from '@/documents/order/layoutOrderPages';
 import { flattenElements, type ImageElement, type Page, type TextElement } from '@/documents/page';
+import type { Business } from '@/domain/business';
 import type { PurchaseOrder } from '@/domain/order';
-import { DOCUMENT_LABELS } from '@/services/documents/documentLabels';
+import type { Settings } from '@/domain/settings';
+import { layoutOrder } from '@/services/documents/layoutOrder';
 
 import { buildBusiness, buildOrder, buildSettings } from './builders';
 
 interface PageOverrides {
   order?: Partial<PurchaseOrder>;
-  business?: Partial<OrderDocumentInput['business']>;
-  settings?: Partial<OrderDocumentInput['settings']>;
+  business?: Partial<Business>;
+  settings?: Partial<Settings>;
 }
 
 export function buildPages(overrides: PageOverrides = {}): Page[] {
   const order = buildOrder(overrides.order);
   const business = buildBusiness(overrides.business);
   const settings = buildSettings(overrides.settings);
-  const content = buildOrderContent({ order, business, settings, labels: DOCUMENT_LABELS, unavailableUris: [] });
 
-  return layoutOrderPages(content, order.templateId, settings);
+  return layoutOrder(order, { business, settings }, []);
 }
 
 export function listTextElements(page: Page): TextElement[] {

@@ -31,7 +31,7 @@ export function OrderDetail({ record }: OrderRecordProps): ReactElement {
   const closeSendSheet = (): void => router.setParams({ sheet: undefined });
 
   const pages = useOrderPages(order);
-  const sending = useOrderSending(record, pages, closeSendSheet);
+  const sending = useOrderSending(record, closeSendSheet);
   const { requestDeletion } = useOrderActions();
 
   return (

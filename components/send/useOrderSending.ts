@@ -6,11 +6,12 @@ import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import type { SharedFile } from '@/device/ShareSheet';
-import type { Page } from '@/documents/page';
 import type { PurchaseOrder } from '@/domain/order';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 import { exportOrderPdf } from '@/services/documents/exportOrderPdf';
+import { layoutOrder, listDocumentFileUris } from '@/services/documents/layoutOrder';
 import { moveToExports } from '@/services/files/exportFiles';
+import { listMissingFiles } from '@/services/files/storedFiles';
 import type { OrderRecord } from '@/services/orders/findOrderRecord';
 import { getOrder } from '@/services/orders/getOrder';
 import { buildOrderMessage } from '@/services/orders/vendorMessages';
@@ -27,7 +28,7 @@ export interface OrderSending {
   offscreenView: ReactElement | null;
 }
 
-export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page[], onSent: () => void): OrderSending {
+export function useOrderSending({ order, vendorEmail }: OrderRecord, onSent: () => void): OrderSending {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const profile = useActiveBusiness();
@@ -36,7 +37,7 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
   const { capturePage, offscreenView } = usePageCapture();
   const { database, mailComposer, shareSheet } = dependencies;
 
-  // The screen may not yet show a change that was saved a moment ago, so each PDF is built from the stored order.
+  // The screen may not yet show a change that was saved a moment ago, so each file is built from the stored order.
   const readOrder = (): Promise<PurchaseOrder> => database.read((repositories) => getOrder(repositories, order.id));
   const createPdf = async (): Promise<SharedFile> => exportOrderPdf(dependencies, await readOrder(), profile);
 
@@ -74,12 +75,14 @@ export function useOrderSending({ order, vendorEmail }: OrderRecord, pages: Page
   });
 
   const shareImage = useAsyncAction(t('send.imageFailed'), async () => {
-    const [firstPage] = pages;
+    const storedOrder = await readOrder();
+    const missingUris = await listMissingFiles(dependencies, listDocumentFileUris(storedOrder, profile.business));
+    const [firstPage] = layoutOrder(storedOrder, profile, missingUris);
     if (!firstPage) {
       throw new Error(`Order has no pages: orderId=${order.id}`);
     }
 
-    const uri = await moveToExports(dependencies, await capturePage(firstPage), `${order.number}.png`);
+    const uri = await moveToExports(dependencies, await capturePage(firstPage), `${storedOrder.number}.png`);
     await shareWithVendor({ uri, mimeType: 'image/png' });
   });
 

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { buildOrderContent } from '@/documents/order/buildOrderContent';
-import { layoutOrderPages } from '@/documents/order/layoutOrderPages';
 import { listImageUris, type Page } from '@/documents/page';
 import { renderPrintHtml } from '@/documents/renderPrintHtml';
 import type { PrintableOrder } from '@/domain/order';
 import { createDefaultSettings } from '@/domain/settings';
-import { DOCUMENT_LABELS } from '@/services/documents/documentLabels';
+import { layoutOrder } from '@/services/documents/layoutOrder';
 
 import { LOGO_SVG, SIGNATURE_SVG } from './sampleImages';
 import { SAMPLE_BUSINESS } from './sampleRecords';
@@ -20,14 +18,7 @@ const SETTINGS = createDefaultSettings(SAMPLE_BUSINESS.id, 'a4');
 
 /** Lays out `order` on A4 for the sample business. */
 export function layoutSamplePages(order: PrintableOrder): Page[] {
-  const content = buildOrderContent({
-    order,
-    business: SAMPLE_BUSINESS,
-    settings: SETTINGS,
-    labels: DOCUMENT_LABELS,
-    unavailableUris: [],
-  });
-  return layoutOrderPages(content, order.templateId, SETTINGS);
+  return layoutOrder(order, { business: SAMPLE_BUSINESS, settings: SETTINGS }, []);
 }
 
 /** Returns the print HTML of `order` with the sample logo and signature. It reads the fonts from disk, so it needs Node. */

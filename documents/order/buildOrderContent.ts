@@ -10,7 +10,7 @@ import { buildItemTable } from './buildItemTable';
 import { buildTotalRows } from './buildTotalRows';
 import type { DocumentLabels, LabeledText, OrderContent, Party } from './OrderContent';
 
-export interface OrderDocumentInput extends BusinessProfile {
+interface OrderDocumentInput extends BusinessProfile {
   order: PrintableOrder;
   labels: DocumentLabels;
   /** Images that cannot be drawn. A logo or a signature is left out, and an attachment is listed by name. */

@@ -157,6 +157,15 @@ describe('image sharing', () => {
     expect(output.sharedFiles).toEqual([{ uri: expect.stringMatching(/\/PO-0042\.png$/), mimeType: 'image/png' }]);
   });
 
+  it('draws a stored change that the screen does not show yet', async () => {
+    const { database } = await startOrderDetail({}, seed);
+    await database.runInTransaction(({ orders }) => orders.update('order-1', { expectedDate: '2027-02-20' }));
+
+    await pressButtons('Share image');
+
+    expect(screen.getByTestId('page-capture', { includeHiddenElements: true })).toHaveTextContent(/02\/20\/2027/);
+  });
+
   it('says that the image of a long order holds only page 1', async () => {
     await startOrderDetail({ lineItems: Array.from({ length: 25 }, () => buildLineItem()) }, seed);
 
