@@ -5,12 +5,9 @@ import { useListMissingFilesQuery } from '@/store/fileApi';
 const NO_URIS: StoredFileUri[] = [];
 
 /** Returns those of `fileUris` that have no file. A phone's own backup can restore records without their files. */
-export function useMissingFileUris(fileUris: (StoredFileUri | null)[]): StoredFileUri[] {
-  const { missingUris } = useListMissingFilesQuery(
-    fileUris.filter((fileUri) => fileUri !== null),
-    {
-      selectFromResult: ({ data }) => ({ missingUris: data?.length ? data : NO_URIS }),
-    },
-  );
+export function useMissingFileUris(fileUris: StoredFileUri[]): StoredFileUri[] {
+  const { missingUris } = useListMissingFilesQuery(fileUris, {
+    selectFromResult: ({ data }) => ({ missingUris: data?.length ? data : NO_URIS }),
+  });
   return missingUris;
 }
