@@ -29,10 +29,15 @@ const buildColumns = weakMapMemoize((labels: DocumentLabels): TableColumn[] => [
 const buildRow = weakMapMemoize(
   (lineItem: LineItem, format: NumberFormat, lineNumber: number, currency: CurrencyCode): TableRow => [
     String(lineNumber),
-    lineItem.description,
-    formatQuantity(lineItem.quantity, lineItem.unit, format.decimalSep),
-    formatRate(lineItem.rate, currency, format),
-    formatPercent(lineItem.taxPercent, format.decimalSep),
-    formatAmount(calculateLineTotal(lineItem), currency, format),
+    ...formatCells(lineItem, format, currency),
   ],
 );
+
+/** Memoized apart from the line number, which changes when an earlier line is moved or removed. */
+const formatCells = weakMapMemoize((lineItem: LineItem, format: NumberFormat, currency: CurrencyCode): string[] => [
+  lineItem.description,
+  formatQuantity(lineItem.quantity, lineItem.unit, format.decimalSep),
+  formatRate(lineItem.rate, currency, format),
+  formatPercent(lineItem.taxPercent, format.decimalSep),
+  formatAmount(calculateLineTotal(lineItem), currency, format),
+]);
