@@ -21,12 +21,13 @@ const CURRENCIES: Currency[] = isoCurrencies
   .map(({ code, currency }) => ({ code, name: currency }))
   .concat(ADDED_CURRENCIES)
   .sort((first, second) => (first.code < second.code ? -1 : 1));
+const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
 
 /** Latin and Cyrillic letters, and the currency signs that the document font contains. */
 const PRINTABLE_SYMBOL_PATTERN = /^[\u0020-\u024F\u0400-\u04FF€₹₽₺₨₩₪₫₦₱฿₴₸₡₲₵₭₮₼₾]+$/;
 
 export function isCurrencyCode(code: string): boolean {
-  return CURRENCIES.some((currency) => currency.code === code);
+  return CURRENCY_CODES.has(code);
 }
 
 /** Lists the currencies whose code matches before those whose name matches. */
