@@ -2,6 +2,7 @@ import { data as isoCurrencies } from 'currency-codes';
 import getSymbolFromCurrency from 'currency-symbol-map';
 
 import { createSearchKey } from './textKeys';
+import { createSearchMatcher } from './textSearch';
 
 /** An ISO 4217 code, such as `USD`. */
 export type CurrencyCode = string;
@@ -33,8 +34,9 @@ export function isCurrencyCode(code: string): boolean {
 /** Lists the currencies whose code matches before those whose name matches. */
 export function searchCurrencies(searchText: string): Currency[] {
   const searchKey = createSearchKey(searchText);
+  const isMatch = createSearchMatcher(searchText);
   const codeMatches = CURRENCIES.filter(({ code }) => code.startsWith(searchKey));
-  const nameMatches = CURRENCIES.filter(({ name }) => createSearchKey(name).includes(searchKey));
+  const nameMatches = CURRENCIES.filter(({ name }) => isMatch(createSearchKey(name)));
 
   return [...new Set([...codeMatches, ...nameMatches])];
 }

@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { getLineItemSchema, type LineItemDetails } from '@/domain/lineItem';
 import type { AcceptedRow } from '@/domain/spreadsheets/reviewRows';
-import { createSearchKey } from '@/domain/textKeys';
+import { useSearchResults } from '@/hooks/useSearchResults';
 
 type PriceListRow = AcceptedRow<LineItemDetails>;
 
@@ -25,12 +25,7 @@ export function usePriceListSelection(sheetName: string, rows: PriceListRow[]): 
   const { business } = useActiveBusiness();
   const [searchText, setSearchText] = useState('');
   const [quantityTexts, setQuantityTexts] = useState<Record<string, string | null>>({});
-
-  const searchKeys = useMemo(() => rows.map(({ value }) => createSearchKey(value.description)), [rows]);
-  const matchingRows = useMemo(() => {
-    const searchKey = createSearchKey(searchText);
-    return rows.filter((_row, index) => searchKeys[index]?.includes(searchKey));
-  }, [rows, searchKeys, searchText]);
+  const matchingRows = useSearchResults(rows, getDescription, searchText);
 
   const createRowKey = ({ rowNumber }: PriceListRow): string => `${rowNumber} ${sheetName}`;
   const getQuantityText = (row: PriceListRow): string | null => quantityTexts[createRowKey(row)] ?? null;
@@ -50,4 +45,8 @@ export function usePriceListSelection(sheetName: string, rows: PriceListRow[]): 
     lineItems: results.flatMap(({ row, quantity }) => (quantity ? { ...row.value, quantity } : [])),
     firstInvalidRow: results.find(({ quantity }) => !quantity)?.row,
   };
+}
+
+function getDescription({ value }: PriceListRow): string {
+  return value.description;
 }

@@ -89,6 +89,7 @@ describe.each(DATABASE_SEEDERS)('%s database', (_name, seedDatabase) => {
       [{ kind: 'vendor' }, ['éclair supply', 'Zinc Works']],
       [{ kind: 'recipient' }, ['Warehouse']],
       [{ kind: 'vendor', searchText: '0119' }, ['éclair supply']],
+      [{ kind: 'vendor', searchText: 'works zinc' }, ['Zinc Works']],
     ])('lists %j as %j', async (filter, expectedNames) => {
       const database = await seedDatabase(seed);
 

@@ -103,6 +103,8 @@ describe.each(DATABASE_SEEDERS)('%s database', (_name, seedDatabase) => {
       [{ vendorId: 'vendor-2' }, ['c']],
       [{ searchText: 'CREME' }, ['b']],
       [{ searchText: '%' }, ['a']],
+      [{ searchText: 'north 50%' }, ['a']],
+      [{ searchText: ' ' }, ['b', 'c', 'a']],
       [{ searchText: 'northbank', status: 'pending' }, ['c']],
     ])('lists %j as %j', async (filter, expectedIds) => {
       const database = await seedDatabase(seed);

@@ -45,6 +45,16 @@ describe.each(DATABASE_SEEDERS)('purchasedItems in the %s database', (_name, see
     expect(await listPurchases(orders, filter)).toEqual(['Double crème at 1']);
   });
 
+  it('finds the items that contain every word, in any order', async () => {
+    const orders = [buildPurchase('Rebar, steel, 12 mm', '1'), buildPurchase('Rebar, steel, 16 mm', '1')];
+
+    expect(await listPurchases(orders, { searchText: '12 rebar' })).toEqual(['Rebar, steel, 12 mm at 1']);
+  });
+
+  it('accepts search text of 1,000 words', async () => {
+    expect(await listPurchases([buildPurchase('Tea', '1')], { searchText: 'x '.repeat(1000) })).toEqual([]);
+  });
+
   it('follows a corrected description', async () => {
     const order = buildPurchase('Tae', '1');
     const correctedOrder = { ...order, lineItems: [{ ...order.lineItems[0], description: 'Tea' }] };

@@ -1,6 +1,6 @@
 import { type Contact, createContactSearchKey } from '@/domain/contact';
-import { createSearchKey } from '@/domain/textKeys';
 
+import { buildCondition, buildSearchPredicate } from './buildCondition';
 import type { SqlConnection } from './SqlConnection';
 import { upsertRows } from './upsertRows';
 import type { ContactRepository, ContactSummary } from '../repositories/ContactRepository';
@@ -9,14 +9,21 @@ const CONTACT_COLUMNS = 'id, businessId, kind, name, contactPerson, email, phone
 
 export function createContactRepository(connection: SqlConnection): ContactRepository {
   return {
-    list: ({ businessId, kind, searchText = '' }) =>
-      connection.execute<ContactSummary>(
+    list({ businessId, kind, searchText }) {
+      const condition = buildCondition({
+        'businessId = ?': businessId,
+        'kind = ?': kind,
+        ...buildSearchPredicate('searchKey', searchText),
+      });
+
+      return connection.execute<ContactSummary>(
         `SELECT ${CONTACT_COLUMNS}, (SELECT count(*) FROM orders WHERE vendorId = contacts.id) AS orderCount
          FROM contacts
-         WHERE businessId = ? AND kind = ? AND deletedAt IS NULL AND instr(searchKey, ?) > 0
+         WHERE ${condition.sql} AND deletedAt IS NULL
          ORDER BY searchKey`,
-        [businessId, kind, createSearchKey(searchText)],
-      ),
+        condition.parameters,
+      );
+    },
 
     async findById(contactId) {
       const sql = `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE id = ?`;

@@ -1,8 +1,7 @@
 import { ORDER_STATUSES } from '@/domain/order';
 import type { OrderFilter, OrderSummary } from '@/domain/orderSummary';
-import { createSearchKey } from '@/domain/textKeys';
 
-import { buildCondition, type SqlCondition } from './buildCondition';
+import { buildCondition, buildSearchPredicate, type SqlCondition } from './buildCondition';
 import type { SqlConnection } from './SqlConnection';
 import type { OrderCursor, OrderListRepository } from '../repositories/OrderListRepository';
 
@@ -44,7 +43,7 @@ function buildOrderCondition(filter: OrderFilter, cursor?: OrderCursor | null): 
     'businessId = ?': filter.businessId,
     'status = ?': filter.status,
     'vendorId = ?': filter.vendorId,
-    'instr(searchKey, ?) > 0': filter.searchText ? createSearchKey(filter.searchText) : undefined,
+    ...buildSearchPredicate('searchKey', filter.searchText),
     '(orderDate, createdAt, id) < (?, ?, ?)': cursor ? [cursor.orderDate, cursor.createdAt, cursor.id] : undefined,
   });
 }

@@ -1,7 +1,6 @@
 import type { PurchasedItem } from '@/domain/purchasedItem';
-import { createSearchKey } from '@/domain/textKeys';
 
-import { buildCondition } from './buildCondition';
+import { buildCondition, buildSearchPredicate } from './buildCondition';
 import type { SqlConnection } from './SqlConnection';
 import type { PurchasedItemRepository } from '../repositories/PurchasedItemRepository';
 
@@ -20,7 +19,7 @@ export function createPurchasedItemRepository(connection: SqlConnection): Purcha
         'item.businessId = ?': filter.businessId,
         'item.vendorId = ?': filter.vendorId,
         'item.itemKey = ?': filter.itemKey,
-        'instr(item.searchKey, ?) > 0': filter.searchText ? createSearchKey(filter.searchText) : undefined,
+        ...buildSearchPredicate('item.searchKey', filter.searchText),
       });
 
       // CROSS JOIN fixes the join order, so that the scan of vendorItems stops at the limit.

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { Repositories } from '@/database/Database';
 import { createContactSearchKey } from '@/domain/contact';
 import { listOrderFileUris } from '@/domain/order';
-import { createSearchKey } from '@/domain/textKeys';
+import { createSearchMatcher } from '@/domain/textSearch';
 
 import { deleteOrderRecords, selectOrders, type Tables } from './Tables';
 
@@ -28,10 +28,10 @@ export function createBusinessRepositories(
     },
 
     contacts: {
-      list: async ({ businessId, kind, searchText = '' }) =>
+      list: async ({ businessId, kind, searchText }) =>
         sortBy([...tables.contacts.values()], createContactSearchKey)
           .filter((contact) => contact.businessId === businessId && contact.kind === kind && !contact.deletedAt)
-          .filter((contact) => createContactSearchKey(contact).includes(createSearchKey(searchText)))
+          .filter((contact) => createSearchMatcher(searchText)(createContactSearchKey(contact)))
           .map((contact) => ({ ...contact, orderCount: selectOrders(tables, { vendorId: contact.id }).length })),
       findById: async (contactId) => tables.contacts.get(contactId) ?? null,
       saveAll: async (contacts) => contacts.forEach((contact) => tables.contacts.set(contact.id, contact)),

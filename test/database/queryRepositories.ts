@@ -12,6 +12,7 @@ import { deriveOrderFields, type OrderFilter, type OrderSummary } from '@/domain
 import type { PurchasedItem } from '@/domain/purchasedItem';
 import type { ItemGroup, ReportOrder } from '@/domain/reports/report';
 import { createSearchKey } from '@/domain/textKeys';
+import { createSearchMatcher } from '@/domain/textSearch';
 import { calculateLineTotal, calculateOrderTotals } from '@/domain/totals';
 
 import { getSortKey, selectOrders, type Tables } from './Tables';
@@ -72,7 +73,7 @@ export function groupItems(orders: PurchaseOrder[]): ItemGroup[] {
 function listSummaries(tables: Tables, filter: OrderFilter): OrderSummary[] {
   return selectOrders(tables, filter)
     .filter((order) => !filter.status || order.status === filter.status)
-    .filter((order) => deriveOrderFields(order).searchKey.includes(createSearchKey(filter.searchText ?? '')))
+    .filter((order) => createSearchMatcher(filter.searchText)(deriveOrderFields(order).searchKey))
     .map((order) => ({
       ...pick(order, 'id', 'number', 'orderDate', 'expectedDate', 'currency', 'sentAt', 'createdAt'),
       ...pick(order, 'status', 'statusChangedAt', 'completedAt'),
@@ -100,7 +101,7 @@ function listPurchases(orders: PurchaseOrder[]): PurchasedItem[] {
 function listLastPurchases(tables: Tables, filter: PurchasedItemFilter): PurchasedItem[] {
   const purchases = listPurchases(selectOrders(tables, filter).filter((order) => order.id !== filter.excludedOrderId))
     .filter((item) => !filter.itemKey || item.itemKey === filter.itemKey)
-    .filter((item) => createSearchKey(item.description).includes(createSearchKey(filter.searchText ?? '')));
+    .filter((item) => createSearchMatcher(filter.searchText)(createSearchKey(item.description)));
   const purchasesByName = sortBy(purchases, (item) => createSearchKey(item.description));
   const histories = Object.values(groupBy(purchasesByName, (item) => `${item.vendorId} ${item.itemKey}`));
 
