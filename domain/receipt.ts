@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { CalendarDate, Timestamp } from './dates';
 import { Decimal, type DecimalString } from './decimal';
 import type { LineItem } from './lineItem';
@@ -47,6 +49,11 @@ export function calculateOrderProgress(lineItems: LineItem[], receipts: Pick<Goo
   }
 
   return lineItems.map((lineItem) => calculateLineProgress(lineItem, quantitiesByLineId.get(lineItem.id) ?? '0'));
+}
+
+/** Puts the outstanding lines first, then the over-delivered ones. Each group keeps the sequence of `lines`. */
+export function sortLinesByProgress(lines: LineProgress[]): LineProgress[] {
+  return sortBy(lines, [(line) => line.isFullyReceived, (line) => line.extraQuantity === '0']);
 }
 
 /** Returns the number of lines that arrived in full, or null when there are no receipts. */

@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { calculateFraction } from '@/domain/decimal';
-import { calculateOrderProgress } from '@/domain/receipt';
+import { calculateOrderProgress, sortLinesByProgress } from '@/domain/receipt';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { OrderRecord } from '@/services/orders/findOrderRecord';
 import { remindVendor } from '@/services/receiving/remindVendor';
@@ -46,9 +46,7 @@ export function ReceivingSection({ record }: { record: OrderRecord }): ReactElem
 
   const progress = calculateOrderProgress(order.lineItems, receipts);
   const outstandingLines = progress.filter((line) => !line.isFullyReceived);
-  const overDeliveredLines = progress.filter((line) => line.extraQuantity !== '0');
-  // The lines that differ from the order come first.
-  const sortedLines = [...new Set([...outstandingLines, ...overDeliveredLines, ...progress])];
+  const sortedLines = sortLinesByProgress(progress);
 
   return (
     <Section

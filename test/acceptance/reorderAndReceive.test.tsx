@@ -161,6 +161,38 @@ describe('receiving', () => {
     expect(screen.getByLabelText(/^Quantity of/)).toHaveDisplayValue('200');
   });
 
+  it('lists the outstanding lines first in a new delivery', async () => {
+    await startOrderDetail({ lineItems: [screws, boards] }, seed);
+
+    await pressButtons('Receive items');
+
+    expect(screen.getAllByRole('button', { name: /^Add / })[0]).toHaveAccessibleName('Add Boards');
+  });
+
+  describe('a long order', () => {
+    const longOrder = { lineItems: [boards, ...Array.from({ length: 20 }, () => buildLineItem()), screws] };
+
+    it('saves the quantities of every search', async () => {
+      await startOrderDetail(longOrder);
+      await pressButtons('Receive items', 'Add Boards');
+
+      await fillFields({ 'Search this order': 'screw' });
+      await pressButtons('Add Screws', 'Save delivery');
+
+      expect(screen.getByText('2 of 22 items received')).toBeOnTheScreen();
+    });
+
+    it('reveals an invalid quantity that the search hides', async () => {
+      await startOrderDetail(longOrder);
+      await pressButtons('Receive items', 'Add Boards');
+      await fillFields({ 'Quantity of Boards': '1..2', 'Search this order': 'screw' });
+
+      await pressButtons('Save delivery');
+
+      expect(screen.getByLabelText('Quantity of Boards')).toHaveDisplayValue('1..2');
+    });
+  });
+
   it('reminds the vendor of only the outstanding quantities', async () => {
     const { output } = await startOrderDetail(order, seed);
 

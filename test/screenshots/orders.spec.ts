@@ -70,6 +70,15 @@ captureScenes([
       pressButtons(page, 'Receive items', /^Add Ethiopia/, /^Add House/, /^Less House/, /^Add Oat/, /^More Oat/),
   },
   {
+    name: 'receive-search',
+    path: '/orders/order-1',
+    dataSets: ['extreme'],
+    async prepare(page) {
+      await pressButtons(page, 'Receive items');
+      await page.getByRole('searchbox').fill('milk oat');
+    },
+  },
+  {
     name: 'receive-completion',
     path: '/orders/order-2',
     prepare: (page) => pressButtons(page, 'Receive items', 'Everything', 'Save delivery'),

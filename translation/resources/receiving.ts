@@ -2,6 +2,7 @@ export const receiving = {
   title: 'Receive items',
   deliveryDate: 'Delivery date',
   question: 'What arrived?',
+  search: 'Search this order',
   everything: 'Everything',
   submit: 'Save delivery',
   saved: 'Delivery saved',
