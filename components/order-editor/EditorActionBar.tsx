@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, ActionBarSummary } from '@/components/ui/ActionBar';
@@ -19,6 +19,13 @@ interface EditorActionBarProps {
 export function EditorActionBar({ isHidden, onInvalidField }: EditorActionBarProps): ReactElement | null {
   const { t } = useTranslation();
   const save = useDraftSave(onInvalidField);
+  const [isSendRequested, setIsSendRequested] = useState(false);
+
+  function startSave({ shouldSend }: { shouldSend: boolean }): void {
+    setIsSendRequested(shouldSend);
+    void save.run({ shouldSend });
+  }
+
   if (isHidden) {
     return null;
   }
@@ -28,15 +35,17 @@ export function EditorActionBar({ isHidden, onInvalidField }: EditorActionBarPro
       <Button
         label={t('common.save')}
         variant="outline"
-        isDisabled={save.isRunning}
-        onPress={() => save.run({ shouldSend: false })}
+        isLoading={save.isRunning && !isSendRequested}
+        isDisabled={save.isRunning && isSendRequested}
+        onPress={() => startSave({ shouldSend: false })}
         className="grow"
       />
       <Button
         label={t('editor.saveAndSend')}
         icon="send"
-        isLoading={save.isRunning}
-        onPress={() => save.run({ shouldSend: true })}
+        isLoading={save.isRunning && isSendRequested}
+        isDisabled={save.isRunning && !isSendRequested}
+        onPress={() => startSave({ shouldSend: true })}
         className="grow"
       />
     </ActionBar>

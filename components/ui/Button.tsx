@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { IconName } from '@/constants/iconName';
 
@@ -37,6 +37,8 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const { containerClass, contentColor } = VARIANTS[variant];
+  // The spinner replaces the icon, or covers the label when there is none, so that the button keeps its width.
+  const isLabelCovered = isLoading && !icon;
 
   return (
     <Pressable
@@ -53,15 +55,20 @@ export function Button({
         className,
       )}
     >
-      {isLoading ? <Spinner color={contentColor} /> : icon && <Icon name={icon} size={18} color={contentColor} />}
+      {icon && (isLoading ? <Spinner color={contentColor} /> : <Icon name={icon} size={18} color={contentColor} />)}
       <AppText
         variant={isCompact ? 'body' : 'label'}
         weight={isCompact ? 'semibold' : 'bold'}
         color={contentColor}
-        className="shrink text-center"
+        className={clsx('shrink text-center', isLabelCovered && 'opacity-0')}
       >
         {label}
       </AppText>
+      {isLabelCovered && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner color={contentColor} />
+        </View>
+      )}
     </Pressable>
   );
 }

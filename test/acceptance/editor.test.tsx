@@ -14,6 +14,7 @@ import {
   startEditor,
   waitUntilIdle,
 } from './appDriver';
+import { lockDatabase } from './lockDatabase';
 
 async function addLineItem(fields) {
   await pressButtons('Add item');
@@ -116,6 +117,15 @@ describe('editing', () => {
     await pressButtons('1250');
 
     expect(screen.getByLabelText('Shipping, $1,250.00')).toBeOnTheScreen();
+  });
+
+  it.each(['Save', 'Save & Send'])('shows the progress of "%s" on that button', async (buttonName) => {
+    const { database } = await startEditor();
+    lockDatabase(database);
+
+    await pressButtons(buttonName);
+
+    expect(screen.getByRole('button', { busy: true })).toHaveAccessibleName(buttonName);
   });
 
   it('says that a new currency converts nothing', async () => {
