@@ -119,6 +119,15 @@ describe('editing', () => {
     expect(screen.getByLabelText('Shipping, $1,250.00')).toBeOnTheScreen();
   });
 
+  it('asks about an ambiguous quantity before the item is submitted', async () => {
+    await startEditor();
+    await pressButtons('Add item');
+
+    await fillFields({ Quantity: '80,000' });
+
+    expect(screen.getByText('Which number do you mean?')).toBeOnTheScreen();
+  });
+
   it.each(['Save', 'Save & Send'])('shows the progress of "%s" on that button', async (buttonName) => {
     const { database } = await startEditor();
     lockDatabase(database);
