@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { ListGroupCell } from '@/components/ui/ListGroupCell';
@@ -33,24 +34,26 @@ export function ItemsFooter({ isCollapsed, onExpand }: ItemsFooterProps): ReactE
 
   return (
     <>
-      {isCollapsed && (
-        <ListGroupCell isFirst={false} isLast={false}>
+      <View>
+        {isCollapsed && (
+          <ListGroupCell isFirst={false} isLast={false}>
+            <TextButton
+              label={t('lineItems.showAll', { lineCount })}
+              icon="chevron-down"
+              onPress={onExpand}
+              className="py-3.5"
+            />
+          </ListGroupCell>
+        )}
+        <ListGroupCell isFirst={lineCount === 0} isLast>
           <TextButton
-            label={t('lineItems.showAll', { lineCount })}
-            icon="chevron-down"
-            onPress={onExpand}
-            className="py-3.5"
+            label={t('lineItems.add')}
+            icon="plus"
+            onPress={() => router.navigate('/line-item')}
+            className="bg-surfaceVariant py-3.5"
           />
         </ListGroupCell>
-      )}
-      <ListGroupCell isFirst={lineCount === 0} isLast>
-        <TextButton
-          label={t('lineItems.add')}
-          icon="plus"
-          onPress={() => router.navigate('/line-item')}
-          className="bg-surfaceVariant py-3.5"
-        />
-      </ListGroupCell>
+      </View>
       <FieldError errorCode={errorCode} />
     </>
   );
