@@ -1,18 +1,32 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import type { OptionGroupProps } from './Option';
 
-/** A row of chips that scrolls across the screen margins. */
+/** A row of chips that scrolls across the screen margins. A pressed chip scrolls toward the center. */
 export function ChipGroup<Value extends string>({
   options,
   selectedValue,
   onSelect,
 }: OptionGroupProps<Value, { badge?: string }>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewportWidthRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
+
+  function selectChip(value: Value, centerX: number): void {
+    scrollViewRef.current?.scrollTo({ x: centerX - viewportWidthRef.current / 2, animated: !isMotionReduced });
+    onSelect(value);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent: { layout } }) => {
+        viewportWidthRef.current = layout.width;
+      }}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -26,7 +40,7 @@ export function ChipGroup<Value extends string>({
           label={label}
           badge={badge}
           isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
+          onPress={(centerX) => selectChip(value, centerX)}
         />
       ))}
     </ScrollView>
@@ -37,10 +51,12 @@ interface ChipProps {
   label: string;
   badge?: string;
   isSelected: boolean;
-  onPress: () => void;
+  /** `centerX` is the position of the chip's center in its row. */
+  onPress: (centerX: number) => void;
 }
 
 function Chip({ label, badge, isSelected, onPress }: ChipProps): ReactElement {
+  const centerXRef = useRef(0);
   const textColor = isSelected ? 'onAccent' : 'foregroundMuted';
 
   return (
@@ -48,7 +64,10 @@ function Chip({ label, badge, isSelected, onPress }: ChipProps): ReactElement {
       role="radio"
       aria-label={badge ? `${label}, ${badge}` : label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onLayout={({ nativeEvent: { layout } }) => {
+        centerXRef.current = layout.x + layout.width / 2;
+      }}
+      onPress={() => onPress(centerXRef.current)}
       className="py-[3px] active:opacity-70"
     >
       <View
