@@ -19,7 +19,7 @@ export const receiving = {
   history: {
     title_one: 'Delivery of 1 item',
     title_other: 'Delivery of {{count}} items',
-    name: 'Delivery of {{date}}',
+    name: '{{date}} delivery',
     delete: 'Delete delivery of {{date}}',
     deleteMessage: 'Its quantities will count as not received. The status stays as it is.',
   },

@@ -1,8 +1,8 @@
 export const send = {
   action: 'Send',
   title: 'Send {{number}}',
-  pageCount_one: '1 page',
-  pageCount_other: '{{count}} pages',
+  pageCount_one: '1\u00A0page',
+  pageCount_other: '{{count}}\u00A0pages',
   email: 'Email',
   emailHint: 'With the PDF attached',
   emailMissing: 'This vendor has no email address.',
