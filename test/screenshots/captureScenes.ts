@@ -8,6 +8,9 @@ const VIEWPORTS = [
   { width: 390, height: 844, insets: { top: 47, bottom: 26 } },
 ];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
+const DISPLAYS = VIEWPORTS.flatMap((viewport) =>
+  COLOR_SCHEMES.map((colorScheme) => ({ ...viewport, colorScheme, name: `${viewport.width}-${colorScheme}` })),
+);
 /** Lists and sheets measure themselves over a few frames, and nothing signals that they have finished. */
 const LAYOUT_DELAY_MS = 450;
 const ACCESSIBILITY_RULES = [
@@ -22,6 +25,8 @@ const ACCESSIBILITY_RULES = [
   'label',
 ];
 
+type Display = (typeof DISPLAYS)[number];
+
 export interface Scene {
   name: string;
   path?: string;
@@ -34,42 +39,43 @@ export interface Scene {
   prepare?: (page: Page) => Promise<unknown>;
 }
 
-/** Declares a test that saves each scene at both widths in both themes, and scans it for accessibility faults. */
+/**
+ * Declares tests that save each scene at both widths in both themes, and scan it for accessibility faults. Each
+ * starts the app anew, because an open sheet keeps its safe area and an open menu keeps its colors.
+ */
 export function captureScenes(scenes: Scene[]): void {
   for (const scene of scenes) {
     for (const dataSet of scene.dataSets ?? ['cafe', 'extreme']) {
-      test(`${scene.name} (${dataSet})`, ({ page }) => captureScene(page, scene, dataSet));
+      for (const display of DISPLAYS) {
+        test(`${display.name}/${scene.name}-${dataSet}`, async ({ page }, { title }) => {
+          await openScene(page, scene, dataSet, display);
+          await page.screenshot({ path: `screenshots/${title}.png` });
+
+          expect(await listAccessibilityViolations(page)).toEqual([]);
+        });
+      }
     }
   }
 }
 
-async function captureScene(page: Page, scene: Scene, dataSet: string): Promise<void> {
+async function openScene(page: Page, scene: Scene, dataSet: string, display: Display): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: display.insets });
+  await page.setViewportSize({ width: display.width, height: scene.height ?? display.height });
+  await page.emulateMedia({ colorScheme: display.colorScheme });
+
   const options = {
     ...(dataSet !== 'empty' && { data: dataSet }),
     ...(scene.condition && { condition: scene.condition }),
   };
-  await page.setViewportSize({ width: 390, height: scene.height ?? 844 });
   await openPreview(page, options, scene.path);
   await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
   await scene.prepare?.(page);
-
-  const devTools = await page.context().newCDPSession(page);
-  await page.evaluate(axe.source);
-
-  for (const { width, height, insets } of VIEWPORTS) {
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height: scene.height ?? height });
-
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${width}-${colorScheme}/${scene.name}-${dataSet}.png` });
-      expect.soft(await listAccessibilityViolations(page)).toEqual([]);
-    }
-  }
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source);
   const options = JSON.stringify({ runOnly: ACCESSIBILITY_RULES, resultTypes: ['violations'] });
   const { violations } = await page.evaluate<axe.AxeResults>(`axe.run('#root', ${options})`);
 

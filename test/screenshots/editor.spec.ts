@@ -57,6 +57,11 @@ captureScenes([
     }),
   },
   {
+    name: 'item-ambiguous-number',
+    dataSets,
+    ...createEditorScene(['Add item'], (page) => fillFields(page, { Quantity: '80,000' })),
+  },
+  {
     name: 'item-rate-change',
     ...createEditorScene([/^House espresso/], (page) => fillFields(page, { Rate: '19.95' })),
   },
