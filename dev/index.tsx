@@ -10,13 +10,13 @@ import { createSqliteDatabase } from '@/database/sqlite/createSqliteDatabase';
 import { expoDocumentPicker } from '@/device/adapters/expoDocumentPicker';
 import { expoFontLoader } from '@/device/adapters/expoFontLoader';
 import { expoImagePicker } from '@/device/adapters/expoImagePicker';
-import { expoImageProcessor } from '@/device/adapters/expoImageProcessor';
 import type { DeviceComponents } from '@/device/DeviceComponents';
 import type { AppDependencies } from '@/services/AppDependencies';
 
 import { BrowserDatePicker } from './adapters/BrowserDatePicker';
 import { browserContactPicker, browserMailComposer, browserUrlLauncher } from './adapters/browserDialogAdapters';
 import { browserFileStore, startFileWorker } from './adapters/browserFileStore';
+import { browserImageProcessor } from './adapters/browserImageProcessor';
 import { browserPdfPrinter } from './adapters/browserPdfPrinter';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { BrowserSignaturePad } from './adapters/BrowserSignaturePad';
@@ -40,7 +40,7 @@ const browserDependencies: AppDependencies = {
   shareSheet: browserShareSheet,
   fileViewer: { openFile: browserShareSheet.shareFile },
   imagePicker: expoImagePicker,
-  imageProcessor: expoImageProcessor,
+  imageProcessor: browserImageProcessor,
   documentPicker: expoDocumentPicker,
   contactPicker: browserContactPicker,
   viewCapture: browserViewCapture,

@@ -51,6 +51,6 @@ export async function pickFiles(
 
 /** Presses `control`, and resolves to the file that it shares. */
 export async function downloadFile(page: Page, control: Locator): Promise<{ name: string; bytes: Buffer }> {
-  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 180_000 }), control.click()]);
+  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), control.click()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

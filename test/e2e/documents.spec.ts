@@ -66,7 +66,6 @@ test('has the same text on each page of the PDF as on the screen', async ({ page
 });
 
 test('keeps a PDF with ten photos of nearly 10 MB under 10 MB', async ({ page }) => {
-  test.slow();
   await openOrderWithSettings(page, /^Attachments in PDF/);
   const photo = await createNoisePhoto(page);
   const photoPaths = Array.from({ length: 10 }, (_value, index) => test.info().outputPath(`Photo ${index + 1}.jpg`));
