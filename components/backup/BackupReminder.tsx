@@ -22,7 +22,7 @@ export function BackupReminder(): ReactElement | null {
   }
 
   return (
-    <View className="px-5 pb-3">
+    <View className="pb-3">
       <Notice
         icon="shield"
         message={t('backup.reminder.message', { orderCount: status.newOrderCount })}

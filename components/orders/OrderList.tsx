@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -11,6 +12,7 @@ import type { OrderFilter, OrderSummary } from '@/domain/orderSummary';
 import { useActionMenu } from '@/hooks/useActionMenu';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
+import { useGetBackupStatusQuery } from '@/store/backupApi';
 
 import { OrderCard } from './OrderCard';
 import { OrderListSkeleton } from './OrderListSkeleton';
@@ -28,7 +30,10 @@ interface OrderListProps {
 export function OrderList({ filter, onResetFilter }: OrderListProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
-  const { orders, query, loadNextPage } = usePagedOrders(filter);
+  const { orders: loadedOrders, query, loadNextPage } = usePagedOrders(filter);
+  const { isLoading: isReminderLoading } = useGetBackupStatusQuery();
+  // A reminder that appeared after the orders would move them while the user taps one.
+  const orders = isReminderLoading ? undefined : loadedOrders;
   const { duplicate, requestDeletion } = useOrderActions();
   const showActionMenu = useActionMenu();
   const today = useToday();
@@ -64,6 +69,7 @@ export function OrderList({ filter, onResetFilter }: OrderListProps): ReactEleme
         data={orders ?? []}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => <OrderCard order={item} today={today} onLongPress={() => showOrderMenu(item)} />}
+        ListHeaderComponent={orders && !filter.searchText ? <BackupReminder /> : null}
         ListEmptyComponent={orders ? noMatchState : <QueryFallback query={query} skeleton={<OrderListSkeleton />} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
