@@ -47,7 +47,7 @@ captureScenes([
       await pressButtons(page, buttonName);
     }),
   })),
-  { name: 'item-menu', dataSets, ...createEditorScene([/^Move or remove House/]) },
+  { name: 'item-menu', hasActionMenu: true, dataSets, ...createEditorScene([/^Move or remove House/]) },
   { name: 'item-remove', ...createEditorScene([/^Move or remove House/, 'Remove']) },
   {
     name: 'item-suggestions',

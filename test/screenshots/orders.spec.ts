@@ -8,7 +8,7 @@ captureScenes([
   { name: 'orders-loading', condition: 'lists-pending', dataSets },
   { name: 'orders-error', condition: 'lists-fail', dataSets },
   { name: 'orders-no-results', dataSets, prepare: (page) => page.getByRole('searchbox').fill('Quarry') },
-  { name: 'orders-menu', prepare: (page) => longPressButton(page, /PO-0042/) },
+  { name: 'orders-menu', hasActionMenu: true, prepare: (page) => longPressButton(page, /PO-0042/) },
   { name: 'detail', path: '/orders/order-1', height: 1400 },
   { name: 'detail-partly-received', path: '/orders/order-2', height: 1800 },
   { name: 'detail-completed', path: '/orders/order-5' },
