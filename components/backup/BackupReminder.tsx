@@ -5,15 +5,14 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
-import { isBackupReminderDue } from '@/domain/backupReminder';
+import { type BackupStatus, isBackupReminderDue } from '@/domain/backupReminder';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useToday';
-import { useDismissBackupReminderMutation, useGetBackupStatusQuery } from '@/store/backupApi';
+import { useDismissBackupReminderMutation } from '@/store/backupApi';
 
-export function BackupReminder(): ReactElement | null {
+export function BackupReminder({ status }: { status: BackupStatus | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: status } = useGetBackupStatusQuery();
   const [dismissReminder] = useDismissBackupReminderMutation();
   const dismissal = useAsyncAction(t('errors.saveFailed'), () => dismissReminder().unwrap());
 

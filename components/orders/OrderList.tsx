@@ -31,7 +31,7 @@ export function OrderList({ filter, onResetFilter }: OrderListProps): ReactEleme
   const { t } = useTranslation();
   const { haptics } = useDependencies();
   const { orders: loadedOrders, query, loadNextPage } = usePagedOrders(filter);
-  const { isLoading: isReminderLoading } = useGetBackupStatusQuery();
+  const { data: backupStatus, isLoading: isReminderLoading } = useGetBackupStatusQuery();
   // A reminder that appeared after the orders would move them while the user taps one.
   const orders = isReminderLoading ? undefined : loadedOrders;
   const { duplicate, requestDeletion } = useOrderActions();
@@ -69,7 +69,7 @@ export function OrderList({ filter, onResetFilter }: OrderListProps): ReactEleme
         data={orders ?? []}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => <OrderCard order={item} today={today} onLongPress={() => showOrderMenu(item)} />}
-        ListHeaderComponent={orders && !filter.searchText ? <BackupReminder /> : null}
+        ListHeaderComponent={orders && !filter.searchText ? <BackupReminder status={backupStatus} /> : null}
         ListEmptyComponent={orders ? noMatchState : <QueryFallback query={query} skeleton={<OrderListSkeleton />} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
