@@ -59,6 +59,11 @@ export function ReceiptForm({ record: { order, receipts } }: { record: OrderReco
     setQuantityTexts({ ...quantityTexts, ...Object.fromEntries(entries) });
   }
 
+  function searchLines(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function submitReceipt(): void {
     if (!invalidLine) {
       void save.run({ receivedDate, lines });
@@ -66,7 +71,7 @@ export function ReceiptForm({ record: { order, receipts } }: { record: OrderReco
       void listRef.current?.scrollToIndex({ index: visibleLines.indexOf(invalidLine), animated: true });
     } else {
       // Searching for the line brings its row and its error into view.
-      setSearchText(getDescription(invalidLine));
+      searchLines(getDescription(invalidLine));
     }
   }
 
@@ -86,7 +91,7 @@ export function ReceiptForm({ record: { order, receipts } }: { record: OrderReco
     <StackScreen title={t('receiving.title')} isModal>
       {isSearchable && (
         <View className="px-5 pb-3 pt-4">
-          <SearchField placeholder={t('receiving.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField placeholder={t('receiving.search')} value={searchText} onChangeText={searchLines} />
         </View>
       )}
       <GroupedList
