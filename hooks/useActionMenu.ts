@@ -25,7 +25,9 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
     titleTextStyle: { ...TEXT_VARIANTS.body, color: colors.foregroundMuted },
     textStyle: { ...TEXT_VARIANTS.label, color: colors.foreground },
     containerStyle: {
-      backgroundColor: colors.background,
+      backgroundColor: colors.surface,
+      borderColor: colors.divider,
+      borderWidth: 1,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       padding: 4,
