@@ -81,12 +81,12 @@ function countEvenRows(rows: SheetRow[]): number {
 }
 
 function createSpreadsheet(allSheets: Sheet[], patterns: ColumnNamePatterns): Spreadsheet {
-  const countDataRows = ({ rows }: Sheet): number => listRowsBelow(rows, findHeaderRow(rows, patterns)).length;
-  if (allSheets.some((sheet) => countDataRows(sheet) > SPREADSHEET_LIMITS.rowCount)) {
+  const dataRowCounts = allSheets.map(({ rows }) => listRowsBelow(rows, findHeaderRow(rows, patterns)).length);
+  if (dataRowCounts.some((rowCount) => rowCount > SPREADSHEET_LIMITS.rowCount)) {
     throw new SpreadsheetError('tooManyRows');
   }
 
-  const sheets = allSheets.filter((sheet) => countDataRows(sheet) > 0);
+  const sheets = allSheets.filter((_sheet, index) => dataRowCounts[index] !== 0);
   const defaultSheet = maxBy(sheets, ({ rows }) => scoreBestHeader(rows, patterns));
   if (!defaultSheet) {
     throw new SpreadsheetError('empty');
