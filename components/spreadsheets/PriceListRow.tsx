@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useTaxSuffix } from '@/components/line-items/LineItemSummary';
+import { useUnitRateFormatter } from '@/components/line-items/useUnitRateFormatter';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { useActiveBusiness } from '@/contexts/ActiveBusinessContext';
 import { getLineItemSchema, type LineItemDetails } from '@/domain/lineItem';
 import { findErrorCode } from '@/domain/validation';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useDraftField } from '@/store/storeHooks';
 
 interface PriceListRowProps {
@@ -17,7 +17,7 @@ interface PriceListRowProps {
 
 export function PriceListRow({ lineItem, quantityText, onChange }: PriceListRowProps): ReactElement {
   const { decimalSep } = useActiveBusiness().business;
-  const { formatRate } = useFormatter();
+  const formatUnitRate = useUnitRateFormatter();
   const currency = useDraftField('currency');
   const taxSuffix = useTaxSuffix(lineItem);
   const quantitySchema = getLineItemSchema(decimalSep).shape.quantity;
@@ -25,7 +25,7 @@ export function PriceListRow({ lineItem, quantityText, onChange }: PriceListRowP
   return (
     <StepperRow
       name={lineItem.description}
-      caption={[formatRate(lineItem.rate, currency), lineItem.unit].filter(Boolean).join(' / ') + taxSuffix}
+      caption={formatUnitRate({ ...lineItem, currency }) + taxSuffix}
       text={quantityText}
       initialQuantity={lineItem.quantity}
       errorCode={quantityText === null ? undefined : findErrorCode(quantitySchema, quantityText)}
